@@ -1,0 +1,30 @@
+import { joinLines, joinParagraphs } from '../text/joinText.js';
+
+const MAX_SUBTITLE_CHARACTERS = 120;
+
+/** Returns the changed fields of `scan`. An edit can change the language, so it is detected again. */
+export function replaceText(scan, text) {
+  return { result: { ...scan.result, text, sourceLang: null }, hasUserEdits: true };
+}
+
+export function isTranslationStale(result, currentText) {
+  return Boolean(result.translatedText) && result.translatedSourceText !== currentText;
+}
+
+export const ocrResult = {
+  getSubtitle({ result }) {
+    return result.text.trim().slice(0, MAX_SUBTITLE_CHARACTERS).replace(/\s+/g, ' ');
+  },
+
+  getSearchText({ result }) {
+    return joinLines([result.text, result.translatedText]);
+  },
+
+  getShareText({ result }, t) {
+    const hasCurrentTranslation = result.translatedText && !isTranslationStale(result, result.text);
+    return joinParagraphs([
+      result.text,
+      hasCurrentTranslation && joinLines([t('ocr.translation'), result.translatedText]),
+    ]);
+  },
+};

@@ -1,0 +1,74 @@
+import { formatBulletList } from '../text/formatList.js';
+import { joinDetails, joinLines, joinParagraphs, joinWords } from '../text/joinText.js';
+
+const VIN_FACT_NAMES = [
+  'make',
+  'model',
+  'trim',
+  'modelYear',
+  'bodyStyle',
+  'engine',
+  'fuel',
+  'drive',
+  'transmission',
+  'manufacturer',
+  'country',
+];
+
+/** Returns the known vPIC facts as `{ key, value }` rows, the shape of the model's specs. */
+export function getVinFactRows(vinDecode, t) {
+  return VIN_FACT_NAMES.filter((name) => vinDecode?.facts[name]).map((name) => ({
+    key: t(`vehicle.facts.${name}`),
+    value: String(vinDecode.facts[name]),
+  }));
+}
+
+export function formatYearAndBody({ yearRange, vinDecode }) {
+  return joinDetails([vinDecode?.facts.modelYear ?? yearRange, vinDecode?.facts.bodyStyle]);
+}
+
+export function createPartSearchQuery({ make, model, yearRange, vinDecode }, part) {
+  return joinWords([vinDecode?.facts.modelYear ?? yearRange, make, model, part]);
+}
+
+function formatRow({ key, value }) {
+  return `${key}: ${value}`;
+}
+
+export const vehicleResult = {
+  getSubtitle({ result }) {
+    const { payload } = result;
+    return joinDetails([formatYearAndBody(payload), payload.vinDecode?.vin]) || result.summary;
+  },
+
+  getSearchText({ result }) {
+    const { make, model, yearRange, specs, history, parts, vinDecode } = result.payload;
+    return joinLines([
+      result.label,
+      joinWords([make, model, yearRange, vinDecode?.vin]),
+      joinDetails(Object.values(vinDecode?.facts ?? {})),
+      result.summary,
+      ...specs.map(formatRow),
+      ...history,
+      ...parts,
+    ]);
+  },
+
+  getShareText({ result }, t) {
+    const { specs, history, parts, vinDecode } = result.payload;
+    const formatUnverifiedHeading = (key) => `${t(key)} (${t('vehicle.unverified')})`;
+    return joinParagraphs([
+      joinLines([result.label, formatYearAndBody(result.payload)]),
+      vinDecode && formatRow({ key: t('vehicle.vin.label'), value: vinDecode.vin }),
+      vinDecode?.checksumValid === false && t('vehicle.vin.checkDigitWarning'),
+      formatBulletList(
+        `${t('vehicle.specs')} (${t('vehicle.vpicSource')})`,
+        getVinFactRows(vinDecode, t).map(formatRow),
+      ),
+      formatBulletList(formatUnverifiedHeading('vehicle.typicalSpecs'), specs.map(formatRow)),
+      formatBulletList(formatUnverifiedHeading('vehicle.history'), history),
+      history.length > 0 && t('vehicle.historyNote'),
+      formatBulletList(formatUnverifiedHeading('vehicle.parts'), parts),
+    ]);
+  },
+};
