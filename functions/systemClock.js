@@ -1,0 +1,4 @@
+export const systemClock = {
+  now: () => Date.now(),
+  createTimeoutSignal: (timeoutMs) => AbortSignal.timeout(timeoutMs),
+};
