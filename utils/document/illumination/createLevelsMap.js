@@ -1,0 +1,52 @@
+import { estimateIllumination } from './estimateIllumination.js';
+import { getPercentile } from './getPercentile.js';
+import { erodeGrid } from './morphology.js';
+import { poolPixels } from './poolPixels.js';
+
+const INK_RADIUS_CELLS = 2;
+const BLANK_PAPER_PERCENTILE = 0.75;
+const MIN_GRAIN_REFLECTANCE = 0.88;
+
+/**
+ * Each function takes the reflectance of the darkest ink nearby (0 is black, 1 is paper) and
+ * returns the reflectances that become pure black and pure white there.
+ */
+const LEVEL_FUNCTIONS = {
+  // Faint pencil gains contrast; a picture, which has dark tones, keeps its range.
+  gray: (ink) => ({ black: Math.min(0.55, 0.85 * ink), white: 0.95 }),
+  // The threshold lies between ink and paper (Bernsen, 1986). The narrow ramp antialiases glyphs.
+  bw: (ink) => {
+    const contrast = Math.max(1 - ink, 0.17);
+    return { black: 1 - 0.7 * contrast, white: 1 - 0.3 * contrast };
+  },
+};
+
+/**
+ * Returns RGBA pixels, at half the resolution of the page's `pixels`, whose red and green channels
+ * are the lumas that `filter` ('gray' or 'bw') maps to black and to white at each point.
+ */
+export function createLevelsMap(pixels, filter) {
+  const { brightest, darkest } = poolPixels(pixels);
+  const illumination = estimateIllumination(brightest).values;
+  const reflectances = illumination.map((paperLuma, index) =>
+    Math.min(255, (255 * darkest.values[index]) / paperLuma),
+  );
+  const inks = erodeGrid({ ...darkest, values: reflectances }, INK_RADIUS_CELLS).values;
+  // The illumination follows the brightest grains of rough paper; its darker grains are paper too.
+  const grainReflectance = Math.max(
+    MIN_GRAIN_REFLECTANCE,
+    getPercentile(reflectances, BLANK_PAPER_PERCENTILE) / 255,
+  );
+  const levelsByInk = Array.from({ length: 256 }, (_value, ink) =>
+    LEVEL_FUNCTIONS[filter](ink / 255 / grainReflectance),
+  );
+
+  const data = new Uint8Array(4 * inks.length).fill(255);
+  for (let index = 0; index < inks.length; index++) {
+    const { black, white } = levelsByInk[inks[index]];
+    const paperLuma = grainReflectance * illumination[index];
+    data[4 * index] = black * paperLuma;
+    data[4 * index + 1] = white * paperLuma;
+  }
+  return { data, width: darkest.width, height: darkest.height };
+}
