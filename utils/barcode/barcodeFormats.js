@@ -29,3 +29,9 @@ export function findBarcodeFormat(typeName) {
 export function isSameBarcode(first, second) {
   return first.format === second.format && first.rawValue === second.rawValue;
 }
+
+/** expo-camera reports Interleaved 2 of 5 of any length as `itf14`. */
+export function getFormatLabel({ format, rawValue }, t) {
+  const isPlainItf = format === 'itf14' && rawValue.length !== 14;
+  return t(`barcode.formats.${isPlainItf ? 'itf' : format}`);
+}

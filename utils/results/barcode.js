@@ -1,0 +1,24 @@
+import { getFormatLabel } from '../barcode/barcodeFormats.js';
+import { describeBarcode } from '../barcode/describeBarcode.js';
+import { parseBarcodePayload } from '../barcode/parseBarcodePayload.js';
+import { maskWifiPassword } from '../barcode/payloads/parseWifi.js';
+
+/** The raw value of a contact can be quoted-printable, and that of a Wi-Fi code is partly secret. */
+function getSearchText({ result }) {
+  if (result.contentType === 'wifi') {
+    return parseBarcodePayload(result).ssid;
+  }
+  if (result.contentType === 'contact') {
+    const { contentType, ...fields } = parseBarcodePayload(result);
+    return Object.values(fields).flat().filter(Boolean).join(' ');
+  }
+  return maskWifiPassword(result.rawValue);
+}
+
+export const barcodeResult = {
+  getSubtitle: ({ result }, t) =>
+    `${t(`barcode.kinds.${describeBarcode(result).kind}`)} · ${getFormatLabel(result, t)}`,
+  getSearchText,
+  getShareText: ({ result }) => result.rawValue,
+  getIcon: ({ result }) => describeBarcode(result).icon,
+};
