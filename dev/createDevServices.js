@@ -1,0 +1,35 @@
+import { createFirebaseBackend } from '../services/backend/createFirebaseBackend';
+import { PROJECT_ID } from './backend/ports.js';
+import { devSettings } from './controlPanel/devSettings';
+import { consoleCrashReporter } from './fakes/consoleCrashReporter';
+import { createFakeBilling } from './fakes/createFakeBilling';
+import { FakeAdBanner } from './fakes/FakeAdBanner';
+import { installOfflineFetch } from './fakes/installOfflineFetch';
+import { withCameraError } from './fakes/withCameraError';
+import { withFaults } from './fakes/withFaults';
+import { withModelBehavior } from './fakes/withModelBehavior';
+import { withSampleGallery } from './fakes/withSampleGallery';
+
+const FIREBASE_CONFIG = { projectId: PROJECT_ID, apiKey: 'demo-api-key', appId: 'demo-app-id' };
+
+/**
+ * Completes a dev entry's `deviceServices` with the emulated backend, the fake vendors and the
+ * faults of the control panel. `connection` comes from createDevConnection.
+ */
+export function createDevServices({ deviceServices, persistence, connection }) {
+  const { emulator, devServer } = connection;
+  installOfflineFetch({ devSettings, emulator });
+  const backend = createFirebaseBackend({ firebaseConfig: FIREBASE_CONFIG, persistence, emulator });
+  const { Camera, files, imagePicker, keyValueStorage } = deviceServices;
+
+  return {
+    ...withFaults(deviceServices, devSettings),
+    Camera: withCameraError(Camera, devSettings),
+    imagePicker: withSampleGallery(imagePicker, { devSettings, devServer, files }),
+    backend: withModelBehavior(backend, { devSettings, devServer }),
+    crashReporter: consoleCrashReporter,
+    billing: createFakeBilling({ devSettings, devServerUrl: devServer.url, keyValueStorage }),
+    AdBanner: FakeAdBanner,
+    mediaStorage: null,
+  };
+}

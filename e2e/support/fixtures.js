@@ -1,0 +1,48 @@
+import { test as baseTest, expect } from '@playwright/test';
+import { createDevConnection } from '../../dev/createDevConnection.js';
+
+/** Chromium itself logs every HTTP error status, also one that the app expects and handles. */
+const HTTP_STATUS_MESSAGE = /^Failed to load resource: the server responded with a status of/;
+const METRO_SOCKET_URL = /\/(hot|message)$/;
+
+function isConsoleProblem(message, { emulator, devServer }) {
+  const backendOrigins = [emulator.authPort, emulator.firestorePort, emulator.functionsPort]
+    .map((port) => `http://${emulator.host}:${port}`)
+    .concat(devServer.url);
+  const isBackendStatus =
+    HTTP_STATUS_MESSAGE.test(message.text()) &&
+    backendOrigins.some((origin) => message.location().url.startsWith(origin));
+  return ['error', 'warning'].includes(message.type()) && !isBackendStatus;
+}
+
+export const test = baseTest.extend({
+  /** The client of dev/controlPanel/createDevServerClient.js: mail, logins, quota and jobs. */
+  devServer: async ({ baseURL }, provide) => {
+    await provide(createDevConnection('preview', baseURL).devServer);
+  },
+
+  /** A page that fails its test on any console error, console warning or uncaught error. */
+  page: async ({ page, baseURL }, provide) => {
+    const connection = createDevConnection('preview', baseURL);
+    const problems = [];
+    page.on('pageerror', (error) => problems.push(error.stack ?? error.message));
+    page.on('console', (message) => {
+      if (isConsoleProblem(message, connection)) {
+        problems.push(`${message.type()}: ${message.text()} (${message.location().url})`);
+      }
+    });
+    // On a running `npm run dev`, an edit would otherwise reload the page during the test.
+    await page.routeWebSocket(METRO_SOCKET_URL, () => {});
+    await page.addInitScript(() => {
+      window.openedUrls = [];
+      window.open = (url) => {
+        window.openedUrls.push(url);
+        return null;
+      };
+    });
+
+    await provide(page);
+
+    expect(problems, 'console errors and warnings').toEqual([]);
+  },
+});

@@ -1,0 +1,5 @@
+export { expect } from '@playwright/test';
+export * from './account.js';
+export * from './captureState.js';
+export * from './device.js';
+export * from './fixtures.js';

@@ -1,0 +1,70 @@
+import { SaveFormat } from 'expo-image-manipulator';
+import { ErrorCode } from '../../functions/shared/errorCodes.js';
+import { AppError } from '../../utils/AppError.js';
+import { createSerialQueue } from '../../utils/createSerialQueue.js';
+import { rejectAfterTimeout } from '../../utils/rejectAfterTimeout.js';
+import { renderImage } from '../images/renderImage';
+import { readAndRemoveUri } from '../readAndRemoveUri';
+import { rethrowStorageError } from '../rethrowStorageError';
+
+/** An Android capture can stay pending forever. */
+export const CAPTURE_TIMEOUT_MS = 10_000;
+/** The photo is encoded again before it is stored. */
+const PHOTO_QUALITY = 0.92;
+
+function addCenterCrop(context, { width, height }, sizePx) {
+  context.crop({
+    originX: Math.floor((width - sizePx) / 2),
+    originY: Math.floor((height - sizePx) / 2),
+    width: sizePx,
+    height: sizePx,
+  });
+  return true;
+}
+
+function rethrowAsCaptureFailure(error) {
+  if (error instanceof AppError) {
+    throw error;
+  }
+  throw new AppError(ErrorCode.CAPTURE_FAILED, 'The camera capture failed', { cause: error });
+}
+
+/** The methods of the Camera's ref. `getCameraView()` returns null once the view is unmounted. */
+export function createCameraCapture({ files, getCameraView }) {
+  // iOS rejects a capture while another one is running.
+  const enqueue = createSerialQueue();
+
+  function runCapture(capture) {
+    return enqueue(() =>
+      rejectAfterTimeout(capture(), CAPTURE_TIMEOUT_MS, ErrorCode.CAPTURE_FAILED),
+    )
+      .catch(rethrowStorageError)
+      .catch(rethrowAsCaptureFailure);
+  }
+
+  // `exif` and `skipProcessing` stay unset: Android leaves the pixels unrotated with either.
+  function capturePhoto() {
+    return runCapture(async () => {
+      const photo = await getCameraView().takePictureAsync({ quality: PHOTO_QUALITY });
+      return photo.uri;
+    });
+  }
+
+  function captureCenterPng(sizePx) {
+    return runCapture(async () => {
+      const options = { pictureRef: true, shutterSound: false };
+      const picture = await getCameraView().takePictureAsync(options);
+      try {
+        const { uri } = await renderImage(picture, {
+          addTransforms: (context, size) => addCenterCrop(context, size, sizePx),
+          save: (image) => image.saveAsync({ format: SaveFormat.PNG }),
+        });
+        return await readAndRemoveUri(files, uri);
+      } finally {
+        picture.release();
+      }
+    });
+  }
+
+  return { capturePhoto, captureCenterPng };
+}
