@@ -1,0 +1,3 @@
+export function expectDenied(operation) {
+  return expect(operation).rejects.toMatchObject({ code: 'permission-denied' });
+}
