@@ -1,10 +1,9 @@
-import { StyleSheet, Text, useColorScheme } from 'react-native';
-import { DARK_COLORS, LIGHT_COLORS } from '../../constants/colors';
-import { TEXT_STYLES } from '../../constants/typography';
+import { AppText } from '../../components/AppText';
 
 export function FakeAdBanner() {
-  const colors = useColorScheme() === 'dark' ? DARK_COLORS : LIGHT_COLORS;
-  return <Text style={[styles.text, { color: colors.secondaryText }]}>Sample banner</Text>;
+  return (
+    <AppText variant="caption" color="secondaryText" numberOfLines={2}>
+      Sample banner
+    </AppText>
+  );
 }
-
-const styles = StyleSheet.create({ text: TEXT_STYLES.caption });

@@ -3,9 +3,13 @@ import { getErrorCode } from '../../utils/AppError.js';
 
 /** The account store's sign-in actions. Each rejects with an AppError. */
 export function createSignInActions({ backend, store, setUser, refreshAccount }) {
+  function dismissSignInError() {
+    store.setState({ signInErrorCode: null });
+  }
+
   /** Runs `authenticate`, and keeps its failure in `signInErrorCode` for the Account screen. */
   async function signIn(authenticate) {
-    store.setState({ signInErrorCode: null });
+    dismissSignInError();
     try {
       const outcome = await authenticate();
       setUser(await backend.getUser());
@@ -18,6 +22,8 @@ export function createSignInActions({ backend, store, setUser, refreshAccount })
   }
 
   return {
+    dismissSignInError,
+
     signInWithPassword({ email, password }) {
       return signIn(() => backend.signInWithPassword({ email: normalizeEmail(email), password }));
     },
@@ -49,7 +55,7 @@ export function createSignInActions({ backend, store, setUser, refreshAccount })
     },
 
     async signOut() {
-      store.setState({ signInErrorCode: null });
+      dismissSignInError();
       await backend.signOutUser(store.getState().user.uid);
     },
   };

@@ -43,6 +43,11 @@ export function createDeletionStore({ services, account, backup, resetStores }) 
     showRequest(request);
   }
 
+  async function forgetRequest() {
+    await storedRequest.remove();
+    showRequest({ deletionState: DeletionState.NONE });
+  }
+
   async function fetchDeletionState(deletionRequestId) {
     const reply = await backend.getDeletionStatus({ deletionRequestId });
     return reply.deletionState;
@@ -69,8 +74,7 @@ export function createDeletionStore({ services, account, backup, resetStores }) 
       }
     } catch (error) {
       if (error.code === ErrorCode.IDENTITY_UNAVAILABLE) {
-        await storedRequest.remove();
-        showRequest({ deletionState: DeletionState.NONE });
+        await forgetRequest();
       }
       throw error;
     }
@@ -129,6 +133,7 @@ export function createDeletionStore({ services, account, backup, resetStores }) 
     /** Rejects with an AppError. If the state is SUBMITTING by then, the store keeps trying. */
     requestDeletion: () => runWithRetry(submitNewRequest),
     resumeRequest,
+    forgetRequest,
 
     async load() {
       const request = await storedRequest.read();

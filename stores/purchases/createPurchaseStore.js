@@ -8,11 +8,14 @@ import { createRetryTimer } from '../createRetryTimer.js';
 import { reportUnexpectedError } from '../reportUnexpectedError.js';
 import { subscribeToRetryEvents } from '../subscribeToRetryEvents.js';
 import { createReceiptProcessor } from './createReceiptProcessor.js';
-import { PurchaseStatus } from './purchaseStatus.js';
+import {
+  isPurchaseBusy,
+  isPurchaseInProgress,
+  isPurchaseOpen,
+  PurchaseStatus,
+} from './purchaseStatus.js';
 
 const INITIAL_STATE = { status: PurchaseStatus.IDLE, errorCode: null };
-const BUSY_STATUSES = [PurchaseStatus.BUYING, PurchaseStatus.RESTORING];
-const OPEN_STATUSES = [PurchaseStatus.PENDING, PurchaseStatus.CONFIRMING];
 
 /** Holds the signed-in user's PurchaseStatus. Its actions report through the state, never reject. */
 export function createPurchaseStore({ services, account }) {
@@ -23,14 +26,14 @@ export function createPurchaseStore({ services, account }) {
   const enqueue = createSerialQueue();
   let unsubscribers = [];
 
-  const hasStatus = (statuses) => statuses.includes(store.getState().status);
+  const getStatus = () => store.getState().status;
 
   function setOutcome(uid, { status, errorCode = null }) {
     if (uid !== account.getUser()?.uid) {
       return;
     }
     store.setState({ status, errorCode });
-    if (hasStatus(OPEN_STATUSES)) {
+    if (isPurchaseOpen(getStatus())) {
       retryTimer.schedule();
     } else {
       retryTimer.cancel();
@@ -38,7 +41,7 @@ export function createPurchaseStore({ services, account }) {
   }
 
   async function runUserAction(busyStatus, action) {
-    if (hasStatus([...BUSY_STATUSES, ...OPEN_STATUSES])) {
+    if (isPurchaseInProgress(getStatus())) {
       return;
     }
     const { uid } = account.getUser();
@@ -92,14 +95,14 @@ export function createPurchaseStore({ services, account }) {
 
   async function syncPurchases() {
     const user = account.getUser();
-    if (!billing || !user || user.isAnonymous || hasStatus(BUSY_STATUSES)) {
+    if (!billing || !user || user.isAnonymous || isPurchaseBusy(getStatus())) {
       return;
     }
     try {
       await enqueue(() => syncAsUser(user.uid));
     } catch (error) {
       reportUnexpectedError(crashReporter, error);
-      if (hasStatus(OPEN_STATUSES)) {
+      if (isPurchaseOpen(getStatus())) {
         retryTimer.schedule();
       }
     }
@@ -128,7 +131,7 @@ export function createPurchaseStore({ services, account }) {
 
     /** Forgets a finished attempt. A purchase in progress keeps its status. */
     dismissOutcome() {
-      if (!hasStatus([...BUSY_STATUSES, ...OPEN_STATUSES])) {
+      if (!isPurchaseInProgress(getStatus())) {
         reset();
       }
     },

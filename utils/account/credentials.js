@@ -2,6 +2,8 @@ import { ErrorCode } from '../../functions/shared/errorCodes.js';
 import { EMAIL_CODE_DIGIT_COUNT } from '../../functions/shared/limits.js';
 
 export const MIN_PASSWORD_CHARACTERS = 8;
+/** An error code of the sign-in form alone. */
+export const PASSWORD_MISSING = 'PASSWORD_MISSING';
 const MAX_EMAIL_CHARACTERS = 254;
 const EMAIL_PATTERN = /^[^@]+@[^@.]+(\.[^@.]+)+$/;
 const WHITESPACE_AND_FORMAT_CHARACTERS = /[\s\p{Cf}]/gu;
@@ -20,6 +22,10 @@ export function validateEmail(input) {
   const email = normalizeEmail(input);
   const isValid = email.length <= MAX_EMAIL_CHARACTERS && EMAIL_PATTERN.test(email);
   return isValid ? null : ErrorCode.EMAIL_INVALID;
+}
+
+export function validatePassword(password) {
+  return password === '' ? PASSWORD_MISSING : null;
 }
 
 export function validateNewPassword(password) {

@@ -1,0 +1,95 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { useAccount } from '../../hooks/useAccount';
+import { useGoBack } from '../../hooks/useGoBack';
+import { useToast } from '../../hooks/useToast';
+import { EnterCodeStep } from './EnterCodeStep';
+import { NewPasswordStep } from './NewPasswordStep';
+import { PasswordStep } from './PasswordStep';
+import { RequestCodeStep } from './RequestCodeStep';
+import { CodePurpose, SignInStep } from './signInSteps';
+
+/** Returns to the previous screen when done. `?intent=verify` verifies the signed-in address. */
+export function SignInScreen() {
+  const { t } = useTranslation();
+  const { intent } = useLocalSearchParams();
+  const { user, isSignedIn } = useAccount();
+  const { showToast } = useToast();
+  const goBack = useGoBack();
+  const [isVerification] = useState(intent === 'verify' && isSignedIn);
+  const [email, setEmail] = useState(isVerification ? user.email : '');
+  const [step, setStep] = useState(
+    isVerification
+      ? { name: SignInStep.REQUEST_CODE, purpose: CodePurpose.VERIFY_EMAIL }
+      : { name: SignInStep.PASSWORD },
+  );
+
+  function finishWithToast(messageKey) {
+    showToast(t(messageKey));
+    goBack();
+  }
+
+  function requestCode(purpose) {
+    setStep({ name: SignInStep.REQUEST_CODE, purpose });
+  }
+
+  function handleCodeAccepted({ isPasswordRemoved }) {
+    if (isPasswordRemoved || step.purpose === CodePurpose.RESET_PASSWORD) {
+      setStep({ name: SignInStep.NEW_PASSWORD, isPasswordRemoved });
+    } else {
+      finishWithToast(isVerification ? 'signIn.verified' : 'signIn.signedIn');
+    }
+  }
+
+  function renderStep() {
+    const isNewUser = step.name === SignInStep.CREATE_ACCOUNT;
+    switch (step.name) {
+      case SignInStep.REQUEST_CODE:
+        return (
+          <RequestCodeStep
+            purpose={step.purpose}
+            email={email}
+            onEmailChange={setEmail}
+            onCodeSent={() => setStep({ name: SignInStep.ENTER_CODE, purpose: step.purpose })}
+            onUsePassword={() => setStep({ name: SignInStep.PASSWORD })}
+          />
+        );
+      case SignInStep.ENTER_CODE:
+        return (
+          <EnterCodeStep
+            email={email}
+            onAccepted={handleCodeAccepted}
+            onChangeEmail={isVerification ? undefined : () => requestCode(step.purpose)}
+          />
+        );
+      case SignInStep.NEW_PASSWORD:
+        return (
+          <NewPasswordStep
+            isPasswordRemoved={step.isPasswordRemoved}
+            onSaved={() => finishWithToast('signIn.setPassword.saved')}
+            onSkip={() => finishWithToast('signIn.signedIn')}
+          />
+        );
+      default:
+        return (
+          <PasswordStep
+            key={step.name}
+            isNewUser={isNewUser}
+            email={email}
+            onEmailChange={setEmail}
+            onSignedIn={() => finishWithToast('signIn.signedIn')}
+            onSwitch={() =>
+              setStep({ name: isNewUser ? SignInStep.PASSWORD : SignInStep.CREATE_ACCOUNT })
+            }
+            onUseCode={() => requestCode(CodePurpose.SIGN_IN)}
+            onForgotPassword={() => requestCode(CodePurpose.RESET_PASSWORD)}
+          />
+        );
+    }
+  }
+
+  return <Screen header={<ScreenHeader backStyle="close" />}>{renderStep()}</Screen>;
+}

@@ -1,0 +1,39 @@
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { IconTile } from '../../components/IconTile';
+import { Notice } from '../../components/Notice';
+import { SPACING } from '../../constants/tokens';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+
+/** `form` comes from useSignInForm, `children` are its fields, and `alternatives` are Buttons. */
+export function StepLayout({ icon, title, message, form, submitLabel, alternatives, children }) {
+  useAnnouncement(title);
+
+  return (
+    <View style={styles.step}>
+      <View aria-live="polite" style={styles.heading}>
+        <IconTile icon={icon} size={56} />
+        <AppText role="heading" variant="title" style={styles.title}>
+          {title}
+        </AppText>
+        <AppText color="secondaryText">{message}</AppText>
+      </View>
+      {children}
+      {form.errors.form && (
+        <Notice tone="error" icon="alert-circle-outline" message={form.errors.form} />
+      )}
+      <View style={styles.actions}>
+        <Button label={submitLabel} isBusy={form.isBusy} onPress={form.submitForm} />
+        {alternatives}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  step: { gap: SPACING.screen, paddingHorizontal: SPACING.xs },
+  heading: { gap: SPACING.xs, marginBottom: SPACING.xs },
+  title: { marginTop: SPACING.md },
+  actions: { gap: SPACING.sm },
+});

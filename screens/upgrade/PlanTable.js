@@ -1,0 +1,99 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Icon } from '../../components/Icon';
+import { ListGroup } from '../../components/ListGroup';
+import { SIZES, SPACING } from '../../constants/tokens';
+import {
+  FREE_DAILY_ANALYSIS_COUNT,
+  PREMIUM_DAILY_ANALYSIS_COUNT,
+} from '../../functions/shared/limits';
+
+/** A plan's value is a count, or whether the plan includes the feature. */
+const FEATURES = [
+  { name: 'analyses', free: FREE_DAILY_ANALYSIS_COUNT, premium: PREMIUM_DAILY_ANALYSIS_COUNT },
+  { name: 'noAds', free: false, premium: true },
+  { name: 'backup', free: false, premium: true },
+  { name: 'deviceTools', free: true, premium: true },
+];
+const PLAN_STYLES = {
+  free: { color: 'secondaryText', variant: 'body', includedIcon: 'checkmark', width: 56 },
+  premium: { color: 'accentText', variant: 'button', includedIcon: 'checkmark-circle', width: 88 },
+};
+/** The plan columns have a fixed width. */
+const MAX_CELL_FONT_SCALE = 1.2;
+
+function PlanCell({ plan, value }) {
+  const { color, variant, includedIcon, width } = PLAN_STYLES[plan];
+  return (
+    <View style={[styles.cell, { width }]}>
+      {typeof value === 'boolean' ? (
+        <Icon name={value ? includedIcon : 'remove'} size={22} color={color} />
+      ) : (
+        <AppText variant={variant} color={color} maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}>
+          {value}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+function FeatureRow({ name, free, premium }) {
+  const { t } = useTranslation();
+  const feature = t(`upgrade.features.${name}`);
+
+  function describeValue(value) {
+    if (typeof value === 'number') {
+      return value;
+    }
+    return t(value ? 'upgrade.included' : 'upgrade.notIncluded');
+  }
+
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={t('upgrade.rowLabel', {
+        feature,
+        free: describeValue(free),
+        premium: describeValue(premium),
+      })}
+      style={styles.row}
+    >
+      <AppText variant="bodyMedium" style={styles.feature}>
+        {feature}
+      </AppText>
+      <PlanCell plan="free" value={free} />
+      <PlanCell plan="premium" value={premium} />
+    </View>
+  );
+}
+
+export function PlanTable() {
+  const { t } = useTranslation();
+  return (
+    <ListGroup>
+      <View aria-hidden style={styles.row}>
+        <PlanCell plan="free" value={t('upgrade.free')} />
+        <PlanCell plan="premium" value={t('upgrade.premium')} />
+      </View>
+      {FEATURES.map((feature) => (
+        <FeatureRow key={feature.name} {...feature} />
+      ))}
+    </ListGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: SIZES.button,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    paddingLeft: SPACING.screen,
+    paddingRight: SPACING.sm,
+    paddingVertical: SPACING.sm,
+  },
+  feature: { flex: 1 },
+  cell: { alignItems: 'center' },
+});

@@ -1,0 +1,46 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Icon } from '../../components/Icon';
+import { RADII, SPACING } from '../../constants/tokens';
+import { useTheme } from '../../contexts/ThemeContext';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+
+const EMBLEM_SIZE = 80;
+
+export function PremiumHero({ icon, title, message }) {
+  const { colors } = useTheme();
+  useAnnouncement(title);
+
+  return (
+    <View aria-live="polite" style={styles.hero}>
+      <LinearGradient
+        colors={[colors.accent, colors.premium]}
+        start={{ x: 0, y: 0 }}
+        end={{ x: 1, y: 1 }}
+        style={styles.emblem}
+      >
+        <Icon name={icon} size={42} color="onFill" />
+      </LinearGradient>
+      <AppText role="heading" variant="tabTitle" isCentered>
+        {title}
+      </AppText>
+      <AppText color="secondaryText" isCentered style={styles.message}>
+        {message}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: { alignItems: 'center', gap: SPACING.sm, marginBottom: SPACING.md },
+  emblem: {
+    width: EMBLEM_SIZE,
+    height: EMBLEM_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginBottom: SPACING.sm,
+    borderRadius: RADII.card,
+  },
+  message: { maxWidth: 300 },
+});
