@@ -34,6 +34,7 @@ export async function processDeletionRequests(services) {
   }
 
   if (errors.length > 0) {
-    throw new AggregateError(errors, `${errors.length} of ${requests.size} erasures failed`);
+    const summary = `${errors.length} of ${requests.size} erasures failed`;
+    throw new AggregateError(errors, `${summary}; first error: ${errors[0].message}`);
   }
 }
