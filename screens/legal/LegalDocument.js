@@ -19,8 +19,7 @@ export function LegalDocument({ name, sections }) {
         </AppText>
         <AppText color="secondaryText">{t(`legal.${name}.intro`)}</AppText>
       </View>
-      {/* Focusable, so that a keyboard can scroll a page that has no controls. */}
-      <ListGroup tabIndex={0}>
+      <ListGroup>
         {sections.map(({ key, icon, tone, values }) => (
           <View key={key} style={styles.section}>
             <View style={styles.sectionHeader}>
