@@ -1,0 +1,112 @@
+import { MODES } from '../../constants/modes.js';
+import { ScanStatus } from '../../constants/scans.js';
+
+const FIRST_RETRY_DELAY_MS = 5000;
+const MAX_RETRY_DELAY_MS = 5 * 60 * 1000;
+
+/** `isCapturing` marks a multi-page capture that the user has not submitted. */
+export function isQueuedDraft(scan) {
+  return scan.status === ScanStatus.DRAFT && MODES[scan.mode].isAi && !scan.isCapturing;
+}
+
+/** Analyzes waiting drafts one at a time, oldest first, and sends the cancels that are still due. */
+export function createDraftQueue({ services, scans, account, pendingRequests, runAnalysis }) {
+  const { appState, clock, connectivity, crashReporter } = services;
+  let unsubscribers = [];
+  let isRunning = false;
+  let retryTimer = null;
+  let retryDelayMs = FIRST_RETRY_DELAY_MS;
+
+  const isStarted = () => unsubscribers.length > 0;
+  const findOldestDraft = () => scans.getState().scans.filter(isQueuedDraft).at(-1);
+
+  function isQuotaUsedUp() {
+    const quota = account.getAccount();
+    return (
+      Boolean(quota) && quota.usedToday >= quota.dailyQuota && clock.now() < quota.quotaResetAt
+    );
+  }
+
+  async function analyzeDrafts() {
+    await pendingRequests.settleRequests();
+    let draft = findOldestDraft();
+    while (draft && isStarted() && !isQuotaUsedUp()) {
+      await runAnalysis(draft.id);
+      const nextDraft = findOldestDraft();
+      if (nextDraft?.id === draft.id) {
+        return;
+      }
+      retryDelayMs = FIRST_RETRY_DELAY_MS;
+      draft = nextDraft;
+    }
+  }
+
+  async function runQueue() {
+    if (isRunning || !isStarted()) {
+      return;
+    }
+    isRunning = true;
+    try {
+      if (connectivity.isOnline()) {
+        await analyzeDrafts();
+      }
+    } catch (error) {
+      crashReporter.reportError(error);
+    }
+    isRunning = false;
+    if (findOldestDraft() || pendingRequests.hasEndedRequests()) {
+      scheduleRetry();
+    }
+  }
+
+  /** Connectivity events can be wrong or missing, so waiting work also retries on a timer. */
+  function scheduleRetry() {
+    if (retryTimer !== null || !isStarted()) {
+      return;
+    }
+    retryTimer = setTimeout(() => {
+      retryTimer = null;
+      runQueue();
+    }, retryDelayMs);
+    retryDelayMs = Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS);
+  }
+
+  function cancelRetry() {
+    clearTimeout(retryTimer);
+    retryTimer = null;
+    retryDelayMs = FIRST_RETRY_DELAY_MS;
+  }
+
+  function runQueueNow() {
+    cancelRetry();
+    return runQueue();
+  }
+
+  function subscribeToQuotaRenewal(listener) {
+    let wasUsedUp = isQuotaUsedUp();
+    return account.subscribe(() => {
+      const isRenewed = wasUsedUp && !isQuotaUsedUp();
+      wasUsedUp = isQuotaUsedUp();
+      if (isRenewed) {
+        listener();
+      }
+    });
+  }
+
+  function start() {
+    unsubscribers = [
+      connectivity.subscribe(runQueueNow),
+      appState.subscribeToForeground(runQueueNow),
+      subscribeToQuotaRenewal(runQueueNow),
+      scans.subscribeToChanges(({ scan }) => isQueuedDraft(scan) && scheduleRetry()),
+    ];
+    return runQueue();
+  }
+
+  function stop() {
+    unsubscribers.splice(0).forEach((unsubscribe) => unsubscribe());
+    cancelRetry();
+  }
+
+  return { start, stop, scheduleRetry };
+}

@@ -1,0 +1,96 @@
+import { createStore } from 'zustand/vanilla';
+import { FORMAT_VERSION } from '../../constants/scans.js';
+import { MAX_PALETTE_NAME_CHARACTERS } from '../../functions/shared/limits.js';
+import { createSerialQueue } from '../../utils/createSerialQueue.js';
+import { truncateText } from '../../utils/truncateText.js';
+import { readStoredRecords } from '../readStoredRecords.js';
+
+const KEY_PREFIX = 'palette:';
+
+export function isPaletteRecord(value) {
+  return (
+    value?.formatVersion === FORMAT_VERSION &&
+    typeof value.id === 'string' &&
+    typeof value.name === 'string' &&
+    Number.isSafeInteger(value.createdAt) &&
+    Number.isSafeInteger(value.updatedAt) &&
+    Array.isArray(value.colors) &&
+    value.colors.every((color) => /^#[0-9A-F]{6}$/.test(color?.hex))
+  );
+}
+
+/** One key per palette. A palette holds its own copy of each color, so it outlives the scan. */
+export function createPaletteStore({ services }) {
+  const { clock, createId, keyValueStorage } = services;
+  const store = createStore(() => ({ palettes: [], isLoaded: false }));
+  const enqueueWrite = createSerialQueue();
+
+  const getPalette = (paletteId) => store.getState().palettes.find(({ id }) => id === paletteId);
+  const getOtherPalettes = (paletteId) =>
+    store.getState().palettes.filter(({ id }) => id !== paletteId);
+
+  function setPalettes(palettes) {
+    palettes.sort((first, second) => second.createdAt - first.createdAt);
+    store.setState({ palettes, isLoaded: true });
+  }
+
+  async function commitPalette(fields) {
+    const palette = { ...fields, name: truncateText(fields.name, MAX_PALETTE_NAME_CHARACTERS) };
+    await keyValueStorage.setItem(KEY_PREFIX + palette.id, JSON.stringify(palette));
+    setPalettes([palette, ...getOtherPalettes(palette.id)]);
+    return palette;
+  }
+
+  function start() {
+    return enqueueWrite(async () => {
+      const records = await readStoredRecords(keyValueStorage, KEY_PREFIX);
+      setPalettes(records.filter(isPaletteRecord));
+    });
+  }
+
+  function createPalette(name, colors = []) {
+    const createdAt = clock.now();
+    const fields = { id: createId(), name, createdAt, updatedAt: createdAt, colors };
+    return enqueueWrite(() => commitPalette({ formatVersion: FORMAT_VERSION, ...fields }));
+  }
+
+  /** Applies the fields that `updater(palette)` returns. Resolves to null for a missing palette. */
+  function updatePalette(paletteId, updater) {
+    return enqueueWrite(() => {
+      const palette = getPalette(paletteId);
+      if (!palette) {
+        return null;
+      }
+      const updatedAt = Math.max(clock.now(), palette.updatedAt + 1);
+      return commitPalette({ ...palette, updatedAt, ...updater(palette) });
+    });
+  }
+
+  /** Saves `record`; an existing palette is replaced only if `shouldReplace(existingPalette)`. */
+  function importPalette(record, shouldReplace) {
+    return enqueueWrite(() => {
+      const existingPalette = getPalette(record.id);
+      return existingPalette && !shouldReplace(existingPalette) ? null : commitPalette(record);
+    });
+  }
+
+  function deletePalette(paletteId) {
+    return enqueueWrite(async () => {
+      await keyValueStorage.removeItem(KEY_PREFIX + paletteId);
+      setPalettes(getOtherPalettes(paletteId));
+    });
+  }
+
+  const reset = () => enqueueWrite(() => setPalettes([]));
+
+  return {
+    ...store,
+    start,
+    reset,
+    getPalette,
+    createPalette,
+    updatePalette,
+    importPalette,
+    deletePalette,
+  };
+}

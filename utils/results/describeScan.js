@@ -1,0 +1,48 @@
+import { MODES } from '../../constants/modes.js';
+import { barcodeResult } from './barcode.js';
+import { colorResult } from './color.js';
+import { documentResult } from './document.js';
+import { foodResult } from './food.js';
+import { mathResult } from './math.js';
+import { natureResult } from './nature.js';
+import { ocrResult } from './ocr.js';
+import { productResult } from './product.js';
+import { studyResult } from './study.js';
+import { vehicleResult } from './vehicle.js';
+
+const DESCRIBERS = {
+  barcode: barcodeResult,
+  color: colorResult,
+  document: documentResult,
+  food: foodResult,
+  math: mathResult,
+  nature: natureResult,
+  ocr: ocrResult,
+  product: productResult,
+  study: studyResult,
+  vehicle: vehicleResult,
+};
+
+/** A scan of an on-device tool always has content; a scan of an AI tool once it has a result. */
+export function hasScanContent(scan) {
+  return !MODES[scan.mode].isAi || Boolean(scan.result);
+}
+
+export function getScanSubtitle(scan, t) {
+  return hasScanContent(scan)
+    ? DESCRIBERS[scan.mode].getSubtitle(scan, t)
+    : t(`modes.${scan.mode}.name`);
+}
+
+export function getScanSearchText(scan) {
+  return hasScanContent(scan) ? DESCRIBERS[scan.mode].getSearchText(scan) : '';
+}
+
+/** Empty for a scan that has no text to copy or share. */
+export function getScanShareText(scan, t) {
+  return (hasScanContent(scan) && DESCRIBERS[scan.mode].getShareText?.(scan, t)) || '';
+}
+
+export function getScanIcon(scan) {
+  return (hasScanContent(scan) && DESCRIBERS[scan.mode].getIcon?.(scan)) || MODES[scan.mode].icon;
+}
