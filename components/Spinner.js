@@ -1,0 +1,16 @@
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
+import { useTheme } from '../contexts/ThemeContext';
+
+export function Spinner({ color = 'accentText', size = 'small', style }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  return (
+    <ActivityIndicator
+      aria-label={t('common.loading')}
+      color={colors[color]}
+      size={size}
+      style={style}
+    />
+  );
+}

@@ -1,0 +1,40 @@
+import { StyleSheet, View } from 'react-native';
+import { SPACING } from '../constants/tokens';
+import { useAnnouncement } from '../hooks/useAnnouncement';
+import { AppText } from './AppText';
+import { IconTile } from './IconTile';
+
+/** An empty or error state that fills its parent. `children` are the buttons that lead on. */
+export function StateMessage({ icon, tone = 'accent', title, message, children }) {
+  useAnnouncement(title);
+  return (
+    <View style={styles.container}>
+      <IconTile icon={icon} tone={tone} size={84} />
+      <View aria-live="polite" style={styles.texts}>
+        <AppText role="heading" variant="subtitle" isCentered>
+          {title}
+        </AppText>
+        {Boolean(message) && (
+          <AppText color="secondaryText" isCentered>
+            {message}
+          </AppText>
+        )}
+      </View>
+      {children && <View style={styles.actions}>{children}</View>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.card,
+    paddingHorizontal: SPACING.screen,
+    paddingTop: SPACING.lg,
+    paddingBottom: 56,
+  },
+  texts: { width: '100%', maxWidth: 320, gap: SPACING.sm },
+  actions: { minWidth: 240, maxWidth: '100%', gap: SPACING.sm },
+});

@@ -1,0 +1,7 @@
+import { createContext, use } from 'react';
+
+export const StoresContext = createContext(null);
+
+export function useStores() {
+  return use(StoresContext);
+}

@@ -1,0 +1,30 @@
+import { createStore } from 'zustand/vanilla';
+
+/** The one toast and the one modal (a dialog or a sheet) that the root layout shows. */
+export function createOverlayStore() {
+  const store = createStore(() => ({ toast: null, modal: null }));
+  let overlayCount = 0;
+
+  function showToast(toast) {
+    overlayCount += 1;
+    store.setState({ toast: { ...toast, id: overlayCount } });
+  }
+
+  /** Shows `render(close)` and resolves to the value given to `close`; undefined if dismissed. */
+  function showModal(render) {
+    store.getState().modal?.close();
+    overlayCount += 1;
+    const id = overlayCount;
+    return new Promise((resolve) => {
+      function close(value) {
+        if (store.getState().modal?.id === id) {
+          store.setState({ modal: null });
+        }
+        resolve(value);
+      }
+      store.setState({ modal: { id, render, close } });
+    });
+  }
+
+  return { ...store, showToast, showModal, hideToast: () => store.setState({ toast: null }) };
+}

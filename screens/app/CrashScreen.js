@@ -1,0 +1,38 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import { Button } from '../../components/Button';
+import { StateMessage } from '../../components/StateMessage';
+import { useServices } from '../../contexts/ServicesContext';
+import { useTheme } from '../../contexts/ThemeContext';
+
+/** The router's error boundary. It renders outside the navigator, so it cannot use Screen. */
+export function CrashScreen({ error, retry }) {
+  const { t } = useTranslation();
+  const { crashReporter } = useServices();
+  const { colors } = useTheme();
+
+  useEffect(() => {
+    crashReporter.reportError(error);
+  }, [crashReporter, error]);
+
+  return (
+    <ScrollView
+      style={{ backgroundColor: colors.background }}
+      contentContainerStyle={styles.content}
+    >
+      <StateMessage
+        icon="construct-outline"
+        tone="error"
+        title={t('common.crash.title')}
+        message={t('common.crash.message')}
+      >
+        <Button label={t('common.retry')} onPress={retry} />
+      </StateMessage>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
+});

@@ -1,0 +1,61 @@
+import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
+import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
+import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
+import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { useFonts } from 'expo-font';
+import { Stack } from 'expo-router';
+import { hideAsync } from 'expo-splash-screen';
+import { useEffect } from 'react';
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { ModalHost } from '../../components/overlays/ModalHost';
+import { ToastHost } from '../../components/overlays/ToastHost';
+import { useTheme } from '../../contexts/ThemeContext';
+import { useNativeAppearance } from './useNativeAppearance';
+
+const FONT_FILES = {
+  Inter_400Regular,
+  Inter_500Medium,
+  Inter_600SemiBold,
+  Inter_700Bold,
+  ...Ionicons.font,
+};
+// Stack screens, not native modals, which would cover the toast and dialog hosts on iOS.
+const SLIDE_UP = { animation: 'slide_from_bottom' };
+
+export function RootLayout() {
+  const { colors } = useTheme();
+  const [areFontsLoaded, fontError] = useFonts(FONT_FILES);
+  const isReady = areFontsLoaded || Boolean(fontError);
+  useNativeAppearance();
+
+  useEffect(() => {
+    if (isReady) {
+      hideAsync();
+    }
+  }, [isReady]);
+
+  if (!isReady) {
+    return null;
+  }
+  return (
+    <GestureHandlerRootView style={[styles.root, { backgroundColor: colors.background }]}>
+      <Stack
+        screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }}
+      >
+        <Stack.Screen name="(tabs)" />
+        <Stack.Screen name="camera" options={{ animation: 'fade' }} />
+        <Stack.Screen name="crop/[scanId]" options={{ gestureEnabled: false }} />
+        <Stack.Screen name="result/[scanId]" options={SLIDE_UP} />
+        <Stack.Screen name="upgrade" options={SLIDE_UP} />
+      </Stack>
+      <ModalHost />
+      <ToastHost />
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({
+  root: { flex: 1 },
+});

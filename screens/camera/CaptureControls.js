@@ -1,0 +1,144 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { useIsFocused, useRouter } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AppText } from '../../components/AppText';
+import { Spinner } from '../../components/Spinner';
+import { SPACING } from '../../constants/tokens';
+import { useTheme } from '../../contexts/ThemeContext';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useToast } from '../../hooks/useToast';
+import { CameraButton } from './CameraButton';
+import { useCamera } from './CameraContext';
+import { CameraTopBar } from './CameraTopBar';
+import { CameraUnavailable } from './CameraUnavailable';
+import { ModeSwitcher } from './ModeSwitcher';
+import { Shutter, SHUTTER_SIZE } from './Shutter';
+import { useCaptureActions } from './useCaptureActions';
+
+/**
+ * The controls of every camera mode, or the permission and error states in their place.
+ *
+ * - `onPhoto([uri])` gets the shutter's photo and `onImport(uris)` up to `importLimit` gallery
+ *   images. The files are removed when the handler's promise settles. `onShutter()` replaces the
+ *   photo. With neither, there is no shutter.
+ * - `limitMessage` refuses the shutter and the import with that text.
+ * - `confirmLeave()` is asked before closing and before a mode change.
+ * - `backdrop` covers the whole preview, `guide` the area between the bars; `children` stand above
+ *   the hint, `trailing` beside the shutter, and `fallbackActions` in the states without a camera.
+ */
+export function CaptureControls({
+  hint,
+  shutterLabel,
+  onPhoto,
+  onShutter,
+  onImport,
+  importLimit = 1,
+  limitMessage,
+  confirmLeave,
+  isModeLocked,
+  backdrop,
+  guide,
+  trailing,
+  fallbackActions,
+  children,
+}) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { mode, permission, hasError, isReady } = useCamera();
+  const { showToast } = useToast();
+  const router = useRouter();
+  const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  const { isBusy, pressShutter, importImages } = useCaptureActions({
+    onPhoto,
+    onShutter,
+    onImport,
+    importLimit,
+  });
+  useLeaveGuard(confirmLeave);
+
+  const showLimit = () => showToast(limitMessage);
+  const handleImport = limitMessage ? showLimit : importImages;
+
+  async function selectMode(nextMode) {
+    if (!isBusy && (!confirmLeave || (await confirmLeave()))) {
+      router.setParams({ mode: nextMode, scanId: undefined });
+    }
+  }
+
+  if (permission === null) {
+    return null;
+  }
+  if (permission !== 'granted' || hasError) {
+    return (
+      <CameraUnavailable isImporting={isBusy} onImport={handleImport}>
+        {fallbackActions}
+      </CameraUnavailable>
+    );
+  }
+
+  const hasShutter = Boolean(onPhoto ?? onShutter);
+  return (
+    <View style={[styles.fill, { paddingTop: insets.top }]}>
+      {isFocused && <StatusBar style="light" />}
+      {backdrop}
+      <CameraTopBar />
+      <View style={styles.fill}>{guide}</View>
+      <LinearGradient
+        colors={[colors.cameraScrimClear, colors.backdrop, colors.cameraScrim]}
+        locations={[0, 0.2, 1]}
+        style={[styles.bottom, { paddingBottom: insets.bottom + SPACING.screen }]}
+      >
+        {children}
+        {Boolean(hint) && (
+          <AppText
+            aria-live="polite"
+            variant="bodyMedium"
+            color="onFill"
+            isCentered
+            style={styles.hint}
+          >
+            {hint}
+          </AppText>
+        )}
+        {!isModeLocked && <ModeSwitcher mode={mode} onSelect={selectMode} />}
+        <View style={styles.actions}>
+          <View style={styles.side}>
+            <CameraButton
+              icon="images-outline"
+              label={t('camera.choosePhoto')}
+              onPress={handleImport}
+            />
+          </View>
+          {hasShutter && (
+            <Shutter
+              label={shutterLabel}
+              isBusy={isBusy}
+              disabled={!isReady}
+              onPress={limitMessage ? showLimit : pressShutter}
+            />
+          )}
+          {!hasShutter && isBusy && <Spinner color="onFill" size="large" />}
+          <View style={styles.side}>{trailing}</View>
+        </View>
+      </LinearGradient>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1, pointerEvents: 'box-none' },
+  bottom: { alignItems: 'center', gap: SPACING.md, paddingTop: 40 },
+  hint: { paddingHorizontal: SPACING.lg },
+  actions: {
+    alignSelf: 'stretch',
+    minHeight: SHUTTER_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
+  side: { width: '38%', alignItems: 'center' },
+});

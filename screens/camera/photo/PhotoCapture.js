@@ -1,0 +1,50 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { MODES } from '../../../constants/modes';
+import { CameraButton } from '../CameraButton';
+import { useCamera } from '../CameraContext';
+import { CaptureControls } from '../CaptureControls';
+import { FramingGuide } from '../FramingGuide';
+import { usePhotoScan } from './usePhotoScan';
+
+/** The overlay of an AI tool. `controlProps` add to or replace the CaptureControls' props. */
+export function PhotoCapture(controlProps) {
+  const { t } = useTranslation();
+  const { mode } = useCamera();
+  const { maxPageCount } = MODES[mode];
+  const { pageCount, analyzePhotos, addPages, analyzePages } = usePhotoScan(mode);
+  const [isMultiPage, setIsMultiPage] = useState(false);
+  const handlePhotos = isMultiPage ? addPages : analyzePhotos;
+
+  const nextButton = (
+    <CameraButton
+      isActive
+      label={t('camera.analyzePages', { count: pageCount })}
+      text={t('camera.next', { pageCount })}
+      onPress={analyzePages}
+    />
+  );
+  const multiPageSwitch = maxPageCount > 1 && (
+    <CameraButton
+      role="switch"
+      aria-checked={isMultiPage}
+      icon="copy-outline"
+      label={t('camera.multiPage')}
+      isActive={isMultiPage}
+      onPress={() => setIsMultiPage(!isMultiPage)}
+    />
+  );
+
+  return (
+    <CaptureControls
+      hint={isMultiPage ? t('camera.multiPageHint', { maxPageCount }) : t(`modes.${mode}.hint`)}
+      guide={<FramingGuide />}
+      onPhoto={handlePhotos}
+      onImport={handlePhotos}
+      importLimit={maxPageCount - pageCount}
+      limitMessage={pageCount >= maxPageCount && t('camera.pageLimit', { maxPageCount })}
+      trailing={pageCount > 0 ? nextButton : multiPageSwitch}
+      {...controlProps}
+    />
+  );
+}

@@ -1,0 +1,26 @@
+import { useTranslation } from 'react-i18next';
+import { AdBanner } from '../../components/AdBanner';
+import { Screen } from '../../components/Screen';
+import { TabHeader } from '../../components/TabHeader';
+import { DueFlashcards } from './DueFlashcards';
+import { HomeNotices } from './HomeNotices';
+import { QuotaChip } from './QuotaChip';
+import { RecentScans } from './RecentScans';
+import { ToolGrid } from './ToolGrid';
+
+export function HomeScreen() {
+  const { t } = useTranslation();
+  const header = (
+    <TabHeader title={t('common.appName')}>
+      <QuotaChip />
+    </TabHeader>
+  );
+  return (
+    <Screen isTab header={header} bottomBar={<AdBanner />}>
+      <HomeNotices />
+      <ToolGrid />
+      <DueFlashcards />
+      <RecentScans />
+    </Screen>
+  );
+}

@@ -1,0 +1,32 @@
+import { useRouter } from 'expo-router';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { MODE_IDS } from '../../constants/modes';
+import { SPACING } from '../../constants/tokens';
+import { BarcodeTile, DocumentTile, ToolTile } from './ToolTiles';
+
+const SMALL_TILE_MODES = MODE_IDS.filter((mode) => mode !== 'document' && mode !== 'barcode');
+const LARGE_TYPE_FONT_SCALE = 1.3;
+
+export function ToolGrid() {
+  const router = useRouter();
+  const { fontScale } = useWindowDimensions();
+  const columnStyle = fontScale > LARGE_TYPE_FONT_SCALE ? styles.halfWidth : styles.quarterWidth;
+  const openCamera = (mode) => router.navigate(`/camera?mode=${mode}`);
+
+  return (
+    <View style={styles.grid}>
+      <DocumentTile onPress={() => openCamera('document')} style={styles.halfWidth} />
+      <BarcodeTile onPress={() => openCamera('barcode')} style={styles.halfWidth} />
+      {SMALL_TILE_MODES.map((mode) => (
+        <ToolTile key={mode} mode={mode} onPress={() => openCamera(mode)} style={columnStyle} />
+      ))}
+    </View>
+  );
+}
+
+// Each basis is below a half or a quarter, which leaves room for the gaps.
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  halfWidth: { flexGrow: 1, flexBasis: '45%' },
+  quarterWidth: { flexGrow: 1, flexBasis: '21%' },
+});

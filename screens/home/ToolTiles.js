@@ -1,0 +1,129 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Icon } from '../../components/Icon';
+import { IconTile } from '../../components/IconTile';
+import { Touchable } from '../../components/Touchable';
+import { MODES } from '../../constants/modes';
+import { RADII, SIZES, SPACING } from '../../constants/tokens';
+import { useTheme } from '../../contexts/ThemeContext';
+
+const PAPER_LINE_WIDTHS = ['100%', '84%', '100%', '92%', '58%', '100%', '88%', '100%', '46%'];
+
+function TileCaption({ mode, titleColor, subtitleColor }) {
+  const { t } = useTranslation();
+  return (
+    <View>
+      <AppText variant="header" color={titleColor} maxFontSizeMultiplier={1.3}>
+        {t(`home.tiles.${mode}.title`)}
+      </AppText>
+      <AppText variant="caption" color={subtitleColor}>
+        {t(`home.tiles.${mode}.subtitle`)}
+      </AppText>
+    </View>
+  );
+}
+
+export function DocumentTile({ onPress, style }) {
+  const { colors } = useTheme();
+  return (
+    <Touchable
+      onPress={onPress}
+      style={[
+        styles.largeTile,
+        { backgroundColor: colors.accentDeep, borderColor: colors.accentDeep },
+        style,
+      ]}
+    >
+      <LinearGradient
+        colors={[colors.accent, colors.accentDeep]}
+        start={{ x: 0, y: 0 }}
+        end={{ x: 1, y: 1 }}
+        style={StyleSheet.absoluteFill}
+      />
+      <View style={[styles.paper, { backgroundColor: colors.paper }]}>
+        {PAPER_LINE_WIDTHS.map((width, index) => (
+          <View
+            key={index}
+            style={[styles.paperLine, { width, backgroundColor: colors.paperLine }]}
+          />
+        ))}
+      </View>
+      <View style={styles.documentIcon}>
+        <Icon name={MODES.document.icon} size={28} color="onFill" />
+      </View>
+      <TileCaption mode="document" titleColor="onFill" subtitleColor="onFill" />
+    </Touchable>
+  );
+}
+
+export function BarcodeTile({ onPress, style }) {
+  const { colors } = useTheme();
+  return (
+    <Touchable
+      onPress={onPress}
+      style={[
+        styles.largeTile,
+        { backgroundColor: colors.card, borderColor: colors.border },
+        style,
+      ]}
+    >
+      <IconTile icon={MODES.barcode.icon} />
+      <TileCaption mode="barcode" titleColor="text" subtitleColor="secondaryText" />
+    </Touchable>
+  );
+}
+
+export function ToolTile({ mode, onPress, style }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  return (
+    <Touchable
+      onPress={onPress}
+      style={[
+        styles.smallTile,
+        { backgroundColor: colors.card, borderColor: colors.border },
+        style,
+      ]}
+    >
+      <IconTile icon={MODES[mode].icon} tone={MODES[mode].tone} />
+      <AppText variant="section" numberOfLines={1} adjustsFontSizeToFit>
+        {t(`modes.${mode}.name`)}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  largeTile: {
+    minHeight: 132,
+    justifyContent: 'space-between',
+    gap: SPACING.screen,
+    padding: 14,
+    borderRadius: RADII.card,
+    borderWidth: 1,
+    overflow: 'hidden',
+  },
+  smallTile: {
+    alignItems: 'center',
+    gap: 6,
+    paddingTop: SPACING.md,
+    paddingBottom: 10,
+    borderRadius: RADII.group,
+    borderWidth: 1,
+  },
+  documentIcon: { height: SIZES.touchTarget, justifyContent: 'center' },
+  paper: {
+    position: 'absolute',
+    top: -14,
+    right: SPACING.md,
+    width: 62,
+    gap: 4.5,
+    padding: SPACING.sm,
+    paddingBottom: 18,
+    borderRadius: 5,
+    transform: [{ rotate: '12deg' }],
+  },
+  paperLine: { height: 2, borderRadius: 1 },
+});

@@ -1,0 +1,88 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Animated, {
+  cancelAnimation,
+  useAnimatedStyle,
+  useSharedValue,
+  withRepeat,
+  withTiming,
+} from 'react-native-reanimated';
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { Spinner } from '../../components/Spinner';
+import { RADII, SPACING } from '../../constants/tokens';
+import { useTheme } from '../../contexts/ThemeContext';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { ResultPhoto } from './ResultPhoto';
+
+const PHOTO_HEIGHT = 300;
+const GLOW_HEIGHT = 72;
+const SWEEP_DURATION_MS = 1800;
+const SKELETON_WIDTHS = ['70%', '100%', '88%'];
+
+function SweepLine() {
+  const { colors } = useTheme();
+  const offsetY = useSharedValue(-GLOW_HEIGHT);
+  const animatedStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offsetY.get() }] }));
+
+  useEffect(() => {
+    offsetY.set(withRepeat(withTiming(PHOTO_HEIGHT, { duration: SWEEP_DURATION_MS }), -1));
+    return () => cancelAnimation(offsetY);
+  }, [offsetY]);
+
+  return (
+    <Animated.View style={[styles.sweep, { borderColor: colors.onFill }, animatedStyle]}>
+      <LinearGradient
+        colors={[colors.scanGlowClear, colors.scanGlow]}
+        style={StyleSheet.absoluteFill}
+      />
+    </Animated.View>
+  );
+}
+
+export function AnalyzingState({ scan }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const progressText = t(`modes.${scan.mode}.progress`);
+  useAnnouncement(progressText);
+
+  return (
+    <>
+      <ResultPhoto scan={scan} height={PHOTO_HEIGHT}>
+        <SweepLine />
+      </ResultPhoto>
+      <Card>
+        <View style={styles.heading}>
+          <Spinner />
+          <AppText aria-live="polite" variant="header" style={styles.progressText}>
+            {progressText}
+          </AppText>
+        </View>
+        {SKELETON_WIDTHS.map((width) => (
+          <View key={width} style={[styles.skeleton, { width, backgroundColor: colors.control }]} />
+        ))}
+      </Card>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  sweep: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    height: GLOW_HEIGHT,
+    borderBottomWidth: 2,
+  },
+  heading: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    marginBottom: SPACING.xs,
+  },
+  progressText: { flex: 1 },
+  skeleton: { height: 14, borderRadius: RADII.pill },
+});

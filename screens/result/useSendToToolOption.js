@@ -1,0 +1,3 @@
+export function useSendToToolOption() {
+  return null;
+}
