@@ -18,6 +18,18 @@ export function getBoundsCorners({ width, height }) {
   ];
 }
 
+export function hasSameCorners(corners, otherCorners) {
+  return corners.every((corner, index) => getDistance(corner, otherCorners[index]) === 0);
+}
+
+export function hasBoundsCorners(page) {
+  return hasSameCorners(page.corners, getBoundsCorners(page));
+}
+
+export function replaceCorner(corners, cornerIndex, corner) {
+  return corners.map((current, index) => (index === cornerIndex ? corner : current));
+}
+
 export function clampPoint({ x, y }, { width, height }) {
   return { x: Math.min(Math.max(x, 0), width), y: Math.min(Math.max(y, 0), height) };
 }
@@ -52,10 +64,14 @@ export function getCornersProblem({ corners, width, height }) {
   return isAreaTooSmall || isSideTooShort ? 'tooSmall' : null;
 }
 
+/** Returns the index of the corner that is at `turnedIndex` once the page is turned clockwise. */
+export function getCornerIndex(turnedIndex, rotationDegrees) {
+  return (turnedIndex + 4 - rotationDegrees / 90) % 4;
+}
+
 /** Reorders `corners` so that the first is the top left of the page turned clockwise. */
 export function rotateCorners(corners, rotationDegrees) {
-  const quarterTurnCount = rotationDegrees / 90;
-  return corners.map((_corner, index) => corners[(index + 4 - quarterTurnCount) % 4]);
+  return corners.map((_corner, index) => corners[getCornerIndex(index, rotationDegrees)]);
 }
 
 function getCrossProduct(firstStart, firstEnd, secondStart, secondEnd) {

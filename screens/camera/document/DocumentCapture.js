@@ -1,0 +1,13 @@
+import { useLocalSearchParams } from 'expo-router';
+import { PageCapture } from './PageCapture';
+import { PageRetake } from './PageRetake';
+
+/** Crop passes `scanId` to add pages to its document, and `retakePageId` too to replace one. */
+export function DocumentCapture() {
+  const { scanId, retakePageId } = useLocalSearchParams();
+  return retakePageId ? (
+    <PageRetake scanId={scanId} pageId={retakePageId} />
+  ) : (
+    <PageCapture editedScanId={scanId} />
+  );
+}

@@ -1,0 +1,100 @@
+import { useRouter } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../../components/Button';
+import { SPACING } from '../../../constants/tokens';
+import { MAX_DOCUMENT_PAGE_COUNT } from '../../../functions/shared/limits';
+import { useConfirmLeaveDocument } from '../../../hooks/useConfirmLeaveDocument';
+import { useGoBack } from '../../../hooks/useGoBack';
+import { getEditablePages } from '../../../utils/document/documentRecord';
+import { CameraButton } from '../CameraButton';
+import { CaptureControls } from '../CaptureControls';
+import { FramingGuide } from '../FramingGuide';
+import { LastPageThumbnail } from './LastPageThumbnail';
+import { ResumeOffer } from './ResumeOffer';
+import { usePageCapture } from './usePageCapture';
+
+const LIMIT = { maxPageCount: MAX_DOCUMENT_PAGE_COUNT };
+
+/** Captures pages. With `editedScanId`, Crop opened the camera and gets the pages back. */
+export function PageCapture({ editedScanId }) {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const goBack = useGoBack();
+  const confirmLeaveDocument = useConfirmLeaveDocument();
+  const { scan, progress, addPages, resumeDraft, cancelImport } = usePageCapture(editedScanId);
+  const pages = getEditablePages(scan);
+  const isFull = pages.length >= MAX_DOCUMENT_PAGE_COUNT;
+  const isFromCrop = Boolean(scan) && scan.id === editedScanId;
+
+  function getHint() {
+    if (progress) {
+      return t('document.addingPage', progress);
+    }
+    if (isFull) {
+      return t('document.pageLimitHint', LIMIT);
+    }
+    if (!scan) {
+      return t('document.captureHint');
+    }
+    return isFromCrop ? t('document.addPageHint') : t('document.nextPageHint');
+  }
+
+  function getAction() {
+    if (progress) {
+      return { text: t('common.cancel'), label: t('common.cancel'), onPress: cancelImport };
+    }
+    if (!scan) {
+      return null;
+    }
+    const counts = {
+      action: isFromCrop ? t('common.done') : t('document.next'),
+      count: pages.length,
+    };
+    return {
+      isActive: true,
+      text: t('document.shortPageCount', counts),
+      label: t('document.withPageCount', counts),
+      onPress: isFromCrop ? goBack : () => router.replace(`/crop/${scan.id}`),
+    };
+  }
+
+  function confirmLeave() {
+    cancelImport();
+    return confirmLeaveDocument(scan.id);
+  }
+
+  const action = getAction();
+  const resumeOffer = !action && <ResumeOffer onResume={resumeDraft} />;
+
+  return (
+    <CaptureControls
+      hint={getHint()}
+      onPhoto={addPages}
+      onImport={addPages}
+      importLimit={MAX_DOCUMENT_PAGE_COUNT - pages.length}
+      limitMessage={isFull && t('document.pageLimit', LIMIT)}
+      confirmLeave={scan && !isFromCrop ? confirmLeave : undefined}
+      isModeLocked={isFromCrop}
+      trailing={action && <CameraButton {...action} />}
+      fallbackActions={
+        action ? (
+          <Button variant="outline" label={action.label} onPress={action.onPress} />
+        ) : (
+          resumeOffer
+        )
+      }
+      guide={
+        <>
+          <FramingGuide />
+          {scan && <LastPageThumbnail pages={pages} />}
+          {resumeOffer && <View style={styles.resumeOffer}>{resumeOffer}</View>}
+        </>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  resumeOffer: { margin: SPACING.screen, marginTop: SPACING.sm },
+});

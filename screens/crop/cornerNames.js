@@ -1,0 +1,2 @@
+/** Translation keys, in the order of a page's corners. */
+export const CORNER_NAMES = ['topLeft', 'topRight', 'bottomRight', 'bottomLeft'];
