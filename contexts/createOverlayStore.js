@@ -10,8 +10,8 @@ export function createOverlayStore() {
     store.setState({ toast: { ...toast, id: overlayCount } });
   }
 
-  /** Shows `render(close)` and resolves to the value given to `close`; undefined if dismissed. */
-  function showModal(render) {
+  /** Resolves to the value given to `close`, which is undefined for a dismissal. */
+  function openModal(type, props) {
     store.getState().modal?.close();
     overlayCount += 1;
     const id = overlayCount;
@@ -22,9 +22,9 @@ export function createOverlayStore() {
         }
         resolve(value);
       }
-      store.setState({ modal: { id, render, close } });
+      store.setState({ modal: { id, type, props, close } });
     });
   }
 
-  return { ...store, showToast, showModal, hideToast: () => store.setState({ toast: null }) };
+  return { ...store, showToast, openModal, hideToast: () => store.setState({ toast: null }) };
 }

@@ -1,25 +1,21 @@
 import { useMemo } from 'react';
-import { ActionSheet } from '../components/overlays/ActionSheet';
-import { ConfirmDialog } from '../components/overlays/ConfirmDialog';
-import { PromptDialog } from '../components/overlays/PromptDialog';
 import { useOverlayStore } from '../contexts/OverlayContext';
 
-/** Each function takes its component's props and resolves when the user has answered. */
+/** Each function takes the props of its component in ModalHost and resolves with the answer. */
 export function useDialogs() {
-  const { showModal } = useOverlayStore();
+  const { openModal } = useOverlayStore();
 
   return useMemo(
     () => ({
       /** For custom content: `showModal((close) => <Dialog …/>)`, or a `<Sheet>`. */
-      showModal,
+      showModal: (render) => openModal('custom', { render }),
       /** Resolves to whether the user confirmed. */
-      confirmAction: async (props) =>
-        Boolean(await showModal((close) => <ConfirmDialog {...props} onClose={close} />)),
+      confirmAction: async (props) => Boolean(await openModal('confirm', props)),
       /** Resolves to the trimmed text, or undefined. */
-      promptText: (props) => showModal((close) => <PromptDialog {...props} onClose={close} />),
+      promptText: (props) => openModal('prompt', props),
       /** Resolves to the chosen element of `options`, or undefined. */
-      chooseOption: (props) => showModal((close) => <ActionSheet {...props} onClose={close} />),
+      chooseOption: (props) => openModal('options', props),
     }),
-    [showModal],
+    [openModal],
   );
 }

@@ -1,7 +1,17 @@
-import { Fragment, useEffect } from 'react';
+import { useEffect } from 'react';
 import { BackHandler, Platform } from 'react-native';
 import { useStore } from 'zustand';
 import { useOverlayStore } from '../../contexts/OverlayContext';
+import { ActionSheet } from './ActionSheet';
+import { ConfirmDialog } from './ConfirmDialog';
+import { PromptDialog } from './PromptDialog';
+
+const MODAL_COMPONENTS = {
+  confirm: ConfirmDialog,
+  prompt: PromptDialog,
+  options: ActionSheet,
+  custom: ({ render, onClose }) => render(onClose),
+};
 
 /** Not a native Modal: iOS cannot present a share sheet or a picker while one is closing. */
 export function ModalHost() {
@@ -18,5 +28,9 @@ export function ModalHost() {
     return () => subscription.remove();
   }, [modal]);
 
-  return modal && <Fragment key={modal.id}>{modal.render(modal.close)}</Fragment>;
+  if (!modal) {
+    return null;
+  }
+  const Modal = MODAL_COMPONENTS[modal.type];
+  return <Modal key={modal.id} {...modal.props} onClose={modal.close} />;
 }

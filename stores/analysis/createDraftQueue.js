@@ -1,8 +1,7 @@
 import { MODES } from '../../constants/modes.js';
 import { ScanStatus } from '../../constants/scans.js';
-
-const FIRST_RETRY_DELAY_MS = 5000;
-const MAX_RETRY_DELAY_MS = 5 * 60 * 1000;
+import { createRetryTimer } from '../createRetryTimer.js';
+import { subscribeToRetryEvents } from '../subscribeToRetryEvents.js';
 
 /** `isCapturing` marks a multi-page capture that the user has not submitted. */
 export function isQueuedDraft(scan) {
@@ -11,11 +10,10 @@ export function isQueuedDraft(scan) {
 
 /** Analyzes waiting drafts one at a time, oldest first, and sends the cancels that are still due. */
 export function createDraftQueue({ services, scans, account, pendingRequests, runAnalysis }) {
-  const { appState, clock, connectivity, crashReporter } = services;
+  const { clock, connectivity, crashReporter } = services;
+  const retryTimer = createRetryTimer(runQueue);
   let unsubscribers = [];
   let isRunning = false;
-  let retryTimer = null;
-  let retryDelayMs = FIRST_RETRY_DELAY_MS;
 
   const isStarted = () => unsubscribers.length > 0;
   const findOldestDraft = () => scans.getState().scans.filter(isQueuedDraft).at(-1);
@@ -36,7 +34,7 @@ export function createDraftQueue({ services, scans, account, pendingRequests, ru
       if (nextDraft?.id === draft.id) {
         return;
       }
-      retryDelayMs = FIRST_RETRY_DELAY_MS;
+      retryTimer.cancel();
       draft = nextDraft;
     }
   }
@@ -61,24 +59,13 @@ export function createDraftQueue({ services, scans, account, pendingRequests, ru
 
   /** Connectivity events can be wrong or missing, so waiting work also retries on a timer. */
   function scheduleRetry() {
-    if (retryTimer !== null || !isStarted()) {
-      return;
+    if (isStarted() && !isRunning) {
+      retryTimer.schedule();
     }
-    retryTimer = setTimeout(() => {
-      retryTimer = null;
-      runQueue();
-    }, retryDelayMs);
-    retryDelayMs = Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS);
-  }
-
-  function cancelRetry() {
-    clearTimeout(retryTimer);
-    retryTimer = null;
-    retryDelayMs = FIRST_RETRY_DELAY_MS;
   }
 
   function runQueueNow() {
-    cancelRetry();
+    retryTimer.cancel();
     return runQueue();
   }
 
@@ -95,8 +82,7 @@ export function createDraftQueue({ services, scans, account, pendingRequests, ru
 
   function start() {
     unsubscribers = [
-      connectivity.subscribe(runQueueNow),
-      appState.subscribeToForeground(runQueueNow),
+      subscribeToRetryEvents(services, runQueueNow),
       subscribeToQuotaRenewal(runQueueNow),
       scans.subscribeToChanges(({ scan }) => isQueuedDraft(scan) && scheduleRetry()),
     ];
@@ -105,7 +91,7 @@ export function createDraftQueue({ services, scans, account, pendingRequests, ru
 
   function stop() {
     unsubscribers.splice(0).forEach((unsubscribe) => unsubscribe());
-    cancelRetry();
+    retryTimer.cancel();
   }
 
   return { start, stop, scheduleRetry };

@@ -1,8 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import { createSerialQueue } from '../../utils/createSerialQueue.js';
-import { parseStoredJson } from '../parseStoredJson.js';
+import { createStoredValue } from '../createStoredValue.js';
 
-const STORAGE_KEY = 'settings';
 const DEFAULT_SETTINGS = {
   appearance: 'system',
   language: 'system',
@@ -16,17 +15,16 @@ export const APP_LANGUAGES = ['en', 'es'];
 export function createSettingsStore({ services }) {
   const { keyValueStorage, getDeviceLanguages } = services;
   const store = createStore(() => DEFAULT_SETTINGS);
+  const storedSettings = createStoredValue(keyValueStorage, 'settings');
   const enqueueWrite = createSerialQueue();
 
   async function load() {
-    store.setState(parseStoredJson(await keyValueStorage.getItem(STORAGE_KEY)) ?? {});
+    store.setState((await storedSettings.read()) ?? {});
   }
 
   function updateSettings(changes) {
     store.setState(changes);
-    return enqueueWrite(() =>
-      keyValueStorage.setItem(STORAGE_KEY, JSON.stringify(store.getState())),
-    );
+    return enqueueWrite(() => storedSettings.write(store.getState()));
   }
 
   /** The language of the interface and of AI answers: the setting, else the phone's preference. */
