@@ -12,6 +12,12 @@ import { PasswordStep } from './PasswordStep';
 import { RequestCodeStep } from './RequestCodeStep';
 import { CodePurpose, SignInStep } from './signInSteps';
 
+const FIRST_SIGN_IN_STEP = { name: SignInStep.PASSWORD };
+const FIRST_VERIFICATION_STEP = {
+  name: SignInStep.REQUEST_CODE,
+  purpose: CodePurpose.VERIFY_EMAIL,
+};
+
 /** Returns to the previous screen when done. `?intent=verify` verifies the signed-in address. */
 export function SignInScreen() {
   const { t } = useTranslation();
@@ -19,13 +25,11 @@ export function SignInScreen() {
   const { user, isSignedIn } = useAccount();
   const { showToast } = useToast();
   const goBack = useGoBack();
-  const [isVerification] = useState(intent === 'verify' && isSignedIn);
-  const [email, setEmail] = useState(isVerification ? user.email : '');
-  const [step, setStep] = useState(
-    isVerification
-      ? { name: SignInStep.REQUEST_CODE, purpose: CodePurpose.VERIFY_EMAIL }
-      : { name: SignInStep.PASSWORD },
-  );
+  const [typedEmail, setEmail] = useState('');
+  const [chosenStep, setStep] = useState(null);
+  const isVerification = intent === 'verify' && isSignedIn;
+  const email = isVerification ? user.email : typedEmail;
+  const step = chosenStep ?? (isVerification ? FIRST_VERIFICATION_STEP : FIRST_SIGN_IN_STEP);
 
   function finishWithToast(messageKey) {
     showToast(t(messageKey));

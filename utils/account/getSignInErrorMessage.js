@@ -1,4 +1,7 @@
-/** The general messages for some codes speak of analyses, so sign-in has its own for those. */
+import { MIN_PASSWORD_CHARACTERS } from './credentials.js';
+
+/** Prefers sign-in's own wording of `errorCode` to the general one. */
 export function getSignInErrorMessage(errorCode, t) {
-  return t([`signIn.errors.${errorCode}`, `errors.${errorCode}`]);
+  const keys = [`signIn.errors.${errorCode}`, `errors.${errorCode}`];
+  return t(keys, { minCharacters: MIN_PASSWORD_CHARACTERS });
 }
