@@ -39,10 +39,6 @@ function removeEntry(entry) {
   }
 }
 
-function createDirectory(directory) {
-  directory.create({ intermediates: true, idempotent: true });
-}
-
 /** Runs `write`. The free space is checked first, because iOS localizes its error messages. */
 async function runWrite(byteCount, write) {
   if (Paths.availableDiskSpace < byteCount + MIN_FREE_BYTES) {
@@ -64,15 +60,13 @@ function createCacheFile(fileName) {
 
 /** `File.write` is not atomic, so the bytes reach `path` only through a move. */
 async function writeFile(path, bytes) {
-  const destination = getDocumentFile(path);
   const temporaryUri = new File(Paths.cache, OWN_CACHE_DIRECTORY_NAME, randomUUID()).uri;
   try {
     await runWrite(bytes.length, async () => {
       const temporaryFile = new File(temporaryUri);
       temporaryFile.create({ intermediates: true });
       temporaryFile.write(bytes);
-      createDirectory(destination.parentDirectory);
-      await temporaryFile.move(destination, { overwrite: true });
+      await moveFile(temporaryFile, path);
     });
   } finally {
     removeEntry(new File(temporaryUri));
@@ -101,16 +95,25 @@ function listFilePaths(directoryPath) {
   });
 }
 
+async function moveFile(file, toPath) {
+  const destination = getDocumentFile(toPath);
+  destination.parentDirectory.create({ intermediates: true, idempotent: true });
+  await file.move(destination, { overwrite: true });
+}
+
 /** Moves a file or directory, and replaces what is at `toPath`. */
 async function movePath(fromPath, toPath) {
   const source = getDocumentEntry(fromPath);
   assertExists(source);
-  // A directory that is moved to an existing one would end up inside it.
+  if (source instanceof File) {
+    await moveFile(source, toPath);
+    return;
+  }
   removeEntry(getDocumentEntry(toPath));
-  const destination =
-    source instanceof Directory ? new Directory(Paths.document, toPath) : getDocumentFile(toPath);
-  createDirectory(destination.parentDirectory);
-  await source.move(destination);
+  for (const path of listFilePaths(fromPath)) {
+    await moveFile(getDocumentFile(path), toPath + path.slice(fromPath.length));
+  }
+  source.delete();
 }
 
 function writeCacheFile(fileName, bytes) {

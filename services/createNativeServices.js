@@ -8,6 +8,7 @@ import { createFiles } from './createFiles';
 import { createPortableServices } from './createPortableServices';
 import { createPrinter } from './createPrinter';
 import { createSharing } from './createSharing';
+import { createSystemAppearance } from './createSystemAppearance';
 import { createImages } from './images/createImages';
 import { PdfViewer } from './PdfViewer';
 import { TabLayout } from './TabLayout';
@@ -22,6 +23,7 @@ export function createNativeServices() {
     sharing: createSharing(),
     printer: createPrinter({ files }),
     links: { openUrl: openURL, openSettings },
+    systemAppearance: createSystemAppearance(),
     cameraPermission: createCameraPermission(),
     Camera: createCamera({ files }),
     PdfViewer,

@@ -29,6 +29,12 @@ async function createBrowserServices({ devServer, printServerUrl }) {
       // The control panel holds the preview's camera permission.
       openSettings: async () => openControlPanel(),
     },
+    systemAppearance: {
+      setAppearance(appearance) {
+        document.documentElement.style.colorScheme =
+          appearance === 'system' ? 'light dark' : appearance;
+      },
+    },
     cameraPermission: { getStatus: async () => 'granted', request: async () => 'granted' },
     Camera: createFakeCamera({ devSettings, devServer }),
     PdfViewer: BrowserPdfViewer,

@@ -4,17 +4,20 @@ import { fileURLToPath } from 'node:url';
 import { SAMPLES } from '../../dev/samples/index.js';
 
 /** Includes Metro's first bundle when the flows run on `npm run dev`. */
-const LAUNCH_TIMEOUT_MS = 150_000;
+const BUNDLE_TIMEOUT_MS = 150_000;
+const BUNDLE_URL = /\/index(\.bundle\?|-\w+\.js)/;
 
-async function waitForLaunch(page) {
-  await page.waitForFunction(
-    () => window.kenletDev && document.getElementById('root').innerText,
-    null,
-    {
-      timeout: LAUNCH_TIMEOUT_MS,
-      polling: 100,
-    },
-  );
+/** Runs `navigate`, then waits for the first screen. A bundling error fails with Metro's message. */
+async function launchApp(page, navigate) {
+  const [bundleResponse] = await Promise.all([
+    page.waitForResponse(BUNDLE_URL, { timeout: BUNDLE_TIMEOUT_MS }),
+    navigate(),
+  ]);
+  if (bundleResponse.status() >= 400) {
+    const errorResponse = await fetch(bundleResponse.url());
+    throw new Error(`The app does not bundle: ${(await errorResponse.text()).slice(0, 600)}`);
+  }
+  await page.waitForFunction(() => window.kenletDev && document.getElementById('root').innerText);
 }
 
 /** Launches the app at `route`. `settings` are dev settings that apply from the launch on. */
@@ -31,14 +34,12 @@ export async function openApp(page, route = '/', settings = undefined) {
       { launchId: randomUUID(), json: JSON.stringify(settings) },
     );
   }
-  await page.goto(route, { waitUntil: 'commit' });
-  await waitForLaunch(page);
+  await launchApp(page, () => page.goto(route, { waitUntil: 'commit' }));
 }
 
 /** Kills and relaunches the app at its current route. */
 export async function reloadApp(page) {
-  await page.reload({ waitUntil: 'commit' });
-  await waitForLaunch(page);
+  await launchApp(page, () => page.reload({ waitUntil: 'commit' }));
 }
 
 /** `changes` has the keys of dev/controlPanel/devSettings.js. They survive a reload. */

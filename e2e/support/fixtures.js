@@ -3,6 +3,9 @@ import { createDevConnection } from '../../dev/createDevConnection.js';
 
 /** Chromium itself logs every HTTP error status, also one that the app expects and handles. */
 const HTTP_STATUS_MESSAGE = /^Failed to load resource: the server responded with a status of/;
+/** Reanimated's notice about the setting that the screenshots turn on. */
+const REDUCED_MOTION_MESSAGE = /^\[Reanimated\] Reduced motion setting is enabled/;
+const MAX_PROBLEM_CHARACTERS = 1500;
 const METRO_SOCKET_URL = /\/(hot|message)$/;
 
 function isConsoleProblem(message, { emulator, devServer }) {
@@ -12,7 +15,12 @@ function isConsoleProblem(message, { emulator, devServer }) {
   const isBackendStatus =
     HTTP_STATUS_MESSAGE.test(message.text()) &&
     backendOrigins.some((origin) => message.location().url.startsWith(origin));
-  return ['error', 'warning'].includes(message.type()) && !isBackendStatus;
+  const isExpected = isBackendStatus || REDUCED_MOTION_MESSAGE.test(message.text());
+  return ['error', 'warning'].includes(message.type()) && !isExpected;
+}
+
+function shortenProblem(text) {
+  return text.replace(/http:\S+\.bundle\?[^:\s)]*/g, 'bundle').slice(0, MAX_PROBLEM_CHARACTERS);
 }
 
 export const test = baseTest.extend({
@@ -24,11 +32,13 @@ export const test = baseTest.extend({
   /** A page that fails its test on any console error, console warning or uncaught error. */
   page: async ({ page, baseURL }, provide) => {
     const connection = createDevConnection('preview', baseURL);
-    const problems = [];
-    page.on('pageerror', (error) => problems.push(error.stack ?? error.message));
+    const problems = new Set();
+    page.on('pageerror', (error) => problems.add(shortenProblem(error.stack ?? error.message)));
     page.on('console', (message) => {
       if (isConsoleProblem(message, connection)) {
-        problems.push(`${message.type()}: ${message.text()} (${message.location().url})`);
+        problems.add(
+          shortenProblem(`${message.type()}: ${message.text()} (${message.location().url})`),
+        );
       }
     });
     // On a running `npm run dev`, an edit would otherwise reload the page during the test.
@@ -43,6 +53,6 @@ export const test = baseTest.extend({
 
     await provide(page);
 
-    expect(problems, 'console errors and warnings').toEqual([]);
+    expect([...problems], 'console errors and warnings').toEqual([]);
   },
 });

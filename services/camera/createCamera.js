@@ -51,8 +51,6 @@ export function createCamera({ files }) {
 
     return (
       <CameraView
-        // Removing pictureSize selects iOS's slow 'Photo' size, so the default needs a new view.
-        key={isColor ? 'color' : 'default'}
         ref={cameraViewRef}
         style={style}
         animateShutter={false}

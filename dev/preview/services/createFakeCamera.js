@@ -11,11 +11,6 @@ const PHOTO_QUALITY = 0.92;
 const DEFAULT_SAMPLE_NAME = 'document';
 const IMAGE_STYLE = { position: 'absolute', width: '100%', height: '100%', objectFit: 'cover' };
 
-/** Each mode has a sample of its own name. */
-function getDefaultSampleName(mode, purpose) {
-  return mode === 'vehicle' && purpose === 'barcode' ? 'vinBarcode' : (mode ?? DEFAULT_SAMPLE_NAME);
-}
-
 /** Draws the center `width` × `height` pixels of `image`. */
 function drawFrame(image, width = image.naturalWidth, height = image.naturalHeight) {
   const canvas = new OffscreenCanvas(width, height);
@@ -73,12 +68,12 @@ function useScanEvents(imageRef, loadedUrl, onBarcodeScanned) {
   }, [imageRef, loadedUrl, isScanning]);
 }
 
-/** Returns a Camera whose viewfinder is `devSettings.sampleName`, or the sample of the mode. */
+/** Returns a Camera whose viewfinder is `devSettings.sampleName`, or the sample named like the mode. */
 export function createFakeCamera({ devSettings, devServer }) {
-  return function FakeCamera({ ref, purpose, onReady, onError, onBarcodeScanned, style }) {
+  return function FakeCamera({ ref, onReady, onError, onBarcodeScanned, style }) {
     const { mode } = useGlobalSearchParams();
     const sampleName = useStore(devSettings, (settings) => settings.sampleName);
-    const sampleUrl = devServer.getSampleUrl(sampleName ?? getDefaultSampleName(mode, purpose));
+    const sampleUrl = devServer.getSampleUrl(sampleName ?? mode ?? DEFAULT_SAMPLE_NAME);
     const imageRef = useRef(null);
     const [loadedUrl, setLoadedUrl] = useState(null);
 
