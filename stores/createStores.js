@@ -3,6 +3,7 @@ import { createAccountStore } from './account/createAccountStore.js';
 import { createAnalysisStore } from './analysis/createAnalysisStore.js';
 import { createArchiveStore } from './archive/createArchiveStore.js';
 import { createBackupStore } from './backup/createBackupStore.js';
+import { createBarcodeCollection } from './barcodes/createBarcodeCollection.js';
 import { createDeletionStore } from './deletion/createDeletionStore.js';
 import { createDocumentStore } from './documents/createDocumentStore.js';
 import { createPaletteStore } from './palettes/createPaletteStore.js';
@@ -67,6 +68,7 @@ export function createStores(services) {
 
   return {
     ...dataStores,
+    barcodeCollection: createBarcodeCollection(core),
     deletion,
     queryClient,
     load: () => Promise.all(allStores.map((store) => store.load?.())),

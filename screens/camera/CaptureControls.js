@@ -25,6 +25,7 @@ import { useCaptureActions } from './useCaptureActions';
  *   images. The files are removed when the handler's promise settles. `onShutter()` replaces the
  *   photo. With neither, there is no shutter.
  * - `limitMessage` refuses the shutter and the import with that text.
+ * - `onBusyChange(isBusy)` brackets a capture or an import, the open picker included.
  * - `confirmLeave()` is asked before closing and before a mode change.
  * - `backdrop` covers the whole preview, `guide` the area between the bars; `children` stand above
  *   the hint, `trailing` beside the shutter, and `fallbackActions` in the states without a camera.
@@ -35,6 +36,7 @@ export function CaptureControls({
   onPhoto,
   onShutter,
   onImport,
+  onBusyChange,
   importLimit = 1,
   limitMessage,
   confirmLeave,
@@ -56,6 +58,7 @@ export function CaptureControls({
     onPhoto,
     onShutter,
     onImport,
+    onBusyChange,
     importLimit,
   });
   useLeaveGuard(confirmLeave);

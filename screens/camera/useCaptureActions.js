@@ -5,17 +5,19 @@ import { useGuardedAction } from '../../hooks/useGuardedAction';
 import { useCamera } from './CameraContext';
 
 /** Runs the shutter and the gallery import one at a time, and removes their temporary files. */
-export function useCaptureActions({ onPhoto, onShutter, onImport, importLimit }) {
+export function useCaptureActions({ onPhoto, onShutter, onImport, onBusyChange, importLimit }) {
   const { files, imagePicker } = useServices();
   const { capturePhoto } = useCamera();
   const [isBusy, setIsBusy] = useState(false);
 
   const runExclusively = useGuardedAction(async (task) => {
     setIsBusy(true);
+    onBusyChange?.(true);
     try {
       await task();
     } finally {
       setIsBusy(false);
+      onBusyChange?.(false);
     }
   });
 

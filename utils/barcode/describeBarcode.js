@@ -1,4 +1,7 @@
-import { MAX_TITLE_CHARACTERS } from '../../functions/shared/limits.js';
+import { ScanStatus } from '../../constants/scans.js';
+import { createScanTitle } from '../scans/scanRecord.js';
+import { joinDetails } from '../text/joinText.js';
+import { getFormatLabel } from './barcodeFormats.js';
 import { getPayloadKind, parseBarcodePayload } from './parseBarcodePayload.js';
 import { maskWifiPassword } from './payloads/parseWifi.js';
 
@@ -38,12 +41,7 @@ const TITLE_FIELDS = {
 };
 
 function formatTitle(text) {
-  const singleLine = text.replace(UNPRINTABLE_CHARACTERS, ' ').replace(/\s+/g, ' ').trim();
-  const characters = [...singleLine];
-  if (characters.length <= MAX_TITLE_CHARACTERS) {
-    return singleLine;
-  }
-  return `${characters.slice(0, MAX_TITLE_CHARACTERS - 1).join('')}…`;
+  return createScanTitle(text.replace(UNPRINTABLE_CHARACTERS, ' '));
 }
 
 /** Returns `{ payload, kind, icon, title }`. The title is one line and holds no Wi-Fi password. */
@@ -58,12 +56,26 @@ export function describeBarcode(barcode) {
   return { payload, kind, icon: PAYLOAD_ICONS[kind], title };
 }
 
+/** "Link · QR code" */
+export function getBarcodeSubtitle(barcode, t) {
+  const kind = getPayloadKind(parseBarcodePayload(barcode));
+  return joinDetails([t(`barcode.kinds.${kind}`), getFormatLabel(barcode, t)]);
+}
+
+/** Spells out each invisible character, such as the group separator of GS1: `<1D>`. */
+export function revealUnprintable(text) {
+  return text.replace(UNPRINTABLE_CHARACTERS, (character) => {
+    const code = character.charCodeAt(0).toString(16).toUpperCase().padStart(2, '0');
+    return /[\t\r\n]/.test(character) ? character : `<${code}>`;
+  });
+}
+
 /** Returns the fields of a finished barcode scan. */
 export function createBarcodeScanFields({ format, rawValue }) {
   const { payload, title } = describeBarcode({ format, rawValue });
   return {
     mode: 'barcode',
-    status: 'done',
+    status: ScanStatus.DONE,
     title,
     result: { format, rawValue, contentType: payload.contentType },
   };

@@ -1,4 +1,4 @@
-import { findBarcodeFormat } from './barcodeFormats.js';
+import { findBarcodeFormat, isSameBarcode } from './barcodeFormats.js';
 
 const UPC_A_PATTERN = /^0?(\d{12})$/;
 const CODABAR_GUARDS_PATTERN = /^[A-D](.+)[A-D]$/i;
@@ -21,4 +21,12 @@ export function normalizeBarcode(typeName, text) {
     return { format, rawValue: text.replace(CODABAR_GUARDS_PATTERN, '$1') };
   }
   return { format, rawValue: text };
+}
+
+/** Normalizes the `{ typeName, text }` symbols of one image and keeps one of each. */
+export function normalizeSymbols(symbols) {
+  const barcodes = symbols.flatMap(({ typeName, text }) => normalizeBarcode(typeName, text) ?? []);
+  return barcodes.filter(
+    (barcode, index) => barcodes.findIndex((other) => isSameBarcode(barcode, other)) === index,
+  );
 }

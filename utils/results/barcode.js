@@ -1,5 +1,4 @@
-import { getFormatLabel } from '../barcode/barcodeFormats.js';
-import { describeBarcode } from '../barcode/describeBarcode.js';
+import { describeBarcode, getBarcodeSubtitle } from '../barcode/describeBarcode.js';
 import { parseBarcodePayload } from '../barcode/parseBarcodePayload.js';
 import { maskWifiPassword } from '../barcode/payloads/parseWifi.js';
 
@@ -16,8 +15,7 @@ function getSearchText({ result }) {
 }
 
 export const barcodeResult = {
-  getSubtitle: ({ result }, t) =>
-    `${t(`barcode.kinds.${describeBarcode(result).kind}`)} · ${getFormatLabel(result, t)}`,
+  getSubtitle: ({ result }, t) => getBarcodeSubtitle(result, t),
   getSearchText,
   getShareText: ({ result }) => result.rawValue,
   getIcon: ({ result }) => describeBarcode(result).icon,

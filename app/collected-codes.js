@@ -1,0 +1,1 @@
+export { CollectedCodesScreen as default } from '../screens/collectedCodes/CollectedCodesScreen';

@@ -1,0 +1,46 @@
+import { useTranslation } from 'react-i18next';
+import { LinkDetails } from '../components/LinkDetails';
+import { useServices } from '../contexts/ServicesContext';
+import { parseWebUrl } from '../utils/links/parseWebUrl';
+import { useDialogs } from './useDialogs';
+import { useToast } from './useToast';
+
+/** Returns `openAppUrl(url)`, which does not ask first: pass only URLs that the app has built. */
+export function useOpenAppUrl() {
+  const { t } = useTranslation();
+  const { links } = useServices();
+  const { showToast } = useToast();
+
+  return async function openAppUrl(url) {
+    try {
+      await links.openUrl(url);
+    } catch {
+      // The error is not reported, because its message holds the scanned URL.
+      showToast(t('links.noApp'));
+    }
+  };
+}
+
+/** Returns `openLink(url)`, which opens an http or https URL after the user confirms its host. */
+export function useOpenLink() {
+  const { t } = useTranslation();
+  const { confirmAction } = useDialogs();
+  const { showToast } = useToast();
+  const openAppUrl = useOpenAppUrl();
+
+  return async function openLink(url) {
+    const link = parseWebUrl(url);
+    if (!link) {
+      showToast(t('links.unsupported'));
+      return;
+    }
+    const isConfirmed = await confirmAction({
+      title: t('links.title'),
+      content: <LinkDetails link={link} />,
+      confirmLabel: t(link.warnings.length > 0 ? 'links.openAnyway' : 'links.open'),
+    });
+    if (isConfirmed) {
+      await openAppUrl(link.url);
+    }
+  };
+}

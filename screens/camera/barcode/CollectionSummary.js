@@ -1,0 +1,71 @@
+import { useRouter } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { Icon } from '../../../components/Icon';
+import { IconTile } from '../../../components/IconTile';
+import { Touchable } from '../../../components/Touchable';
+import { RADII, SIZES, SPACING } from '../../../constants/tokens';
+import { useTheme } from '../../../contexts/ThemeContext';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
+import { useCollectedScans } from '../../../hooks/useCollectedScans';
+import { describeBarcode } from '../../../utils/barcode/describeBarcode';
+
+function selectLaterScan(first, second) {
+  return second.collection.lastScannedAt > first.collection.lastScannedAt ? second : first;
+}
+
+function SummaryButton({ scan, summary }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const router = useRouter();
+  const countText = t('barcode.collection.count', { count: scan.collection.count });
+  useAnnouncement(`${scan.title} ${countText}`);
+
+  return (
+    <Touchable
+      aria-label={t('barcode.collection.review', { summary })}
+      onPress={() => router.navigate('/collected-codes')}
+      style={[
+        styles.button,
+        { backgroundColor: colors.cameraControl, borderColor: colors.cameraHairline },
+      ]}
+    >
+      <IconTile icon={describeBarcode(scan.result).icon} size={40} />
+      <View aria-live="polite" style={styles.texts}>
+        <AppText variant="bodyMedium" color="onFill" numberOfLines={1}>
+          {scan.title}
+        </AppText>
+        <AppText variant="footnote">{summary}</AppText>
+      </View>
+      <AppText variant="subtitle" color="onFill">
+        {countText}
+      </AppText>
+      <Icon name="chevron-forward" size={18} color="onFill" />
+    </Touchable>
+  );
+}
+
+/** The last counted code and the totals of continuous scanning, if there are any. */
+export function CollectionSummary() {
+  const { collectedScans, summary } = useCollectedScans();
+  if (collectedScans.length === 0) {
+    return null;
+  }
+  return <SummaryButton scan={collectedScans.reduce(selectLaterScan)} summary={summary} />;
+}
+
+const styles = StyleSheet.create({
+  button: {
+    alignSelf: 'stretch',
+    minHeight: SIZES.tallRow,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    marginHorizontal: SPACING.screen,
+    padding: SPACING.md,
+    borderRadius: RADII.group,
+    borderWidth: 1,
+  },
+  texts: { flex: 1 },
+});

@@ -1,0 +1,50 @@
+import { fromByteArray } from 'base64-js';
+import { useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useServices } from '../../../contexts/ServicesContext';
+import { MAX_IMAGE_LONG_SIDE_PX } from '../../../functions/shared/limits';
+import { normalizeSymbols } from '../../../utils/barcode/normalizeBarcode';
+import { rejectAfterTimeout } from '../../../utils/rejectAfterTimeout';
+import ImageDecoder from './decoder/ImageDecoder';
+
+/** Covers the start of a WebView on a slow phone. */
+export const DECODING_TIMEOUT_MS = 20_000;
+
+/**
+ * Returns `decodeImage(uri)` and the `decoderView` to render, which exists only during a call.
+ * `decodeImage` resolves to the distinct `{ format, rawValue }` codes of the image, or to null if
+ * the component unmounts first.
+ */
+export function useImageDecoder() {
+  const { images } = useServices();
+  const [request, setRequest] = useState(null);
+
+  useEffect(() => () => request?.resolve(null), [request]);
+
+  async function decodeImage(uri) {
+    const { bytes } = await images.createPng(uri, { maxLongSidePx: MAX_IMAGE_LONG_SIDE_PX });
+    const decoding = new Promise((resolve, reject) => setRequest({ bytes, resolve, reject }));
+    try {
+      const symbols = await rejectAfterTimeout(decoding, DECODING_TIMEOUT_MS);
+      return symbols && normalizeSymbols(symbols);
+    } finally {
+      setRequest(null);
+    }
+  }
+
+  const decoderView = request && (
+    <View aria-hidden style={styles.invisible}>
+      <ImageDecoder
+        getPngBase64={async () => fromByteArray(request.bytes)}
+        onDecode={async (symbols) => request.resolve(symbols)}
+        onError={async (message) => request.reject(new Error(`ImageDecoder failed: ${message}`))}
+      />
+    </View>
+  );
+  return { decodeImage, decoderView };
+}
+
+const styles = StyleSheet.create({
+  // A WebView without an area can be suspended.
+  invisible: { position: 'absolute', width: 1, height: 1, opacity: 0, pointerEvents: 'none' },
+});
