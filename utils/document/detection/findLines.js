@@ -1,11 +1,14 @@
-import { fitLine, getNormalCosine, getSignedDistance } from './lineGeometry.js';
+import {
+  fitLine,
+  getNormalCosine,
+  getSignedDistance,
+  SUPPORT_DISTANCE_PX,
+} from './lineGeometry.js';
 
 /** Bounds the search, whose cost grows with the cube of the line count. */
 const MAX_LINE_COUNT = 40;
 const MAX_SEED_COUNT = 70;
 const MERGE_DISTANCE_PX = 1.5;
-/** Wide enough to reach the next segment of a bowed side. */
-const TOUCH_DISTANCE_PX = 4;
 const MIN_PARALLEL_COSINE = 0.975;
 
 /** Returns `seed` and the almost parallel segments of either polarity that touch its line. */
@@ -23,8 +26,8 @@ function findSupportingSegments(seed, segments) {
     const firstDistance = getSignedDistance(seed, segment.first);
     const lastDistance = getSignedDistance(seed, segment.last);
     return (
-      Math.min(firstDistance, lastDistance) < TOUCH_DISTANCE_PX &&
-      Math.max(firstDistance, lastDistance) > -TOUCH_DISTANCE_PX
+      Math.min(firstDistance, lastDistance) < SUPPORT_DISTANCE_PX &&
+      Math.max(firstDistance, lastDistance) > -SUPPORT_DISTANCE_PX
     );
   });
 }

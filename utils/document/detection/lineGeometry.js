@@ -1,3 +1,6 @@
+/** An edge within this distance of a line supports it, which tolerates slightly curled paper. */
+export const SUPPORT_DISTANCE_PX = 2;
+
 /**
  * A line is `{ normalX, normalY, offset }`: the points where `normal · point = offset`. The normal
  * has unit length and points to the right of the line's direction, with y pointing down.

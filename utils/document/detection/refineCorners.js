@@ -4,6 +4,7 @@ import {
   getSignedDistance,
   intersectLines,
   projectOntoLine,
+  SUPPORT_DISTANCE_PX,
 } from './lineGeometry.js';
 
 const MIN_FIT_POINT_COUNT = 12;
@@ -20,7 +21,8 @@ function selectEdgePoints({ line, start, end }) {
   const maxPosition = projectOntoLine(line, end) - CORNER_INSET_PX;
   const isOnSide = (point) => {
     const position = projectOntoLine(line, point);
-    return position > minPosition && position < maxPosition;
+    const isNear = Math.abs(getSignedDistance(line, point)) < SUPPORT_DISTANCE_PX;
+    return isNear && position > minPosition && position < maxPosition;
   };
   const groups = new Map();
   for (const segment of line.segments) {

@@ -1,7 +1,5 @@
-import { getNormalCosine } from './lineGeometry.js';
+import { getNormalCosine, SUPPORT_DISTANCE_PX } from './lineGeometry.js';
 
-/** An edge within this distance of a line supports it, which tolerates slightly curled paper. */
-const SUPPORT_DISTANCE_PX = 2;
 /** Evidence beyond a corner is measured over this length, after a gap that allows for blur. */
 const OVERSHOOT_LENGTH_PX = 10;
 const CORNER_GAP_PX = 2;
