@@ -26,8 +26,13 @@ before(async () => {
   infoPlist = plist.default.parse(readText('ios/Kenlet/Info.plist'));
 });
 
+// Expo adds this key wherever expo-dev-client is installed, with a build phase that strips it.
+const DEBUG_ONLY_PURPOSE_KEY = 'NSLocalNetworkUsageDescription';
+
 const getPurposeKeys = () =>
-  Object.keys(infoPlist).filter((key) => key.endsWith('UsageDescription'));
+  Object.keys(infoPlist).filter(
+    (key) => key.endsWith('UsageDescription') && key !== DEBUG_ONLY_PURPOSE_KEY,
+  );
 
 test('Android requests only the needed permissions', () => {
   const permissionNames = manifest['uses-permission']
@@ -54,6 +59,13 @@ test('iOS asks only for the camera and photos', () => {
     'NSCameraUsageDescription',
     'NSPhotoLibraryUsageDescription',
   ]);
+});
+
+test('iOS strips the local network purpose from release builds', () => {
+  assert.match(
+    readText('ios/Kenlet.xcodeproj/project.pbxproj'),
+    /Strip Local Network Keys for Release/,
+  );
 });
 
 test('iOS states a specific purpose for each permission', () => {
