@@ -59,7 +59,7 @@ function removeImportMarker(vin) {
  * `inputSource` is 'keyboard' or 'barcode'. `modelYear` is an estimate: year codes repeat every 30
  * years, and some European and heavy vehicles ignore the position 7 rule that selects the cycle.
  */
-export function parseVin(input, { inputSource = 'keyboard', currentYear }) {
+export function parseVin(input, { inputSource = 'keyboard', currentYear } = {}) {
   const normalizedVin = normalizeVin(input);
   const vin = inputSource === 'barcode' ? removeImportMarker(normalizedVin) : normalizedVin;
   if (/[^A-HJ-NPR-Z0-9]/.test(vin)) {

@@ -1,0 +1,26 @@
+import { z } from 'zod';
+
+// These bounds keep a result far below the size of one AsyncStorage value.
+const MAX_NAME_CHARACTERS = 200;
+const MAX_PARAGRAPH_CHARACTERS = 2000;
+const MAX_LIST_LENGTH = 40;
+const MAX_DOCUMENT_CHARACTERS = 50_000;
+
+export const optionalNameSchema = z.string().trim().max(MAX_NAME_CHARACTERS);
+export const nameSchema = optionalNameSchema.min(1);
+export const optionalParagraphSchema = z.string().trim().max(MAX_PARAGRAPH_CHARACTERS);
+export const paragraphSchema = optionalParagraphSchema.min(1);
+export const documentSchema = z.string().trim().max(MAX_DOCUMENT_CHARACTERS);
+
+export function createListSchema(itemSchema) {
+  return z.array(itemSchema).max(MAX_LIST_LENGTH);
+}
+
+/** Only some servers can signal a refusal, so every answer has its own `isRecognized`. */
+export function createAnswerSchema(fields) {
+  return z.object({
+    isRecognized: z.boolean().describe('false if the input lacks the requested subject'),
+    confidence: z.number().min(0).max(1).describe('From 0 to 1'),
+    ...fields,
+  });
+}

@@ -1,0 +1,89 @@
+import { parse } from 'mathjs/number';
+
+const MAX_NODE_COUNT = 200;
+/** mathjs reads a literal as a double, which holds 15 digits exactly. */
+const INEXACT_LITERAL = /[\d.]{16,}/;
+const ALLOWED_CHARACTERS = /^[a-zA-Z0-9+\-*/^(). ]+$/;
+const ALLOWED_OPERATORS = [
+  'add',
+  'subtract',
+  'multiply',
+  'divide',
+  'pow',
+  'unaryMinus',
+  'unaryPlus',
+];
+// No log and no trigonometry: the base and the angle unit depend on the textbook.
+const ALLOWED_FUNCTIONS = ['sqrt', 'cbrt', 'abs', 'exp', 'ln', 'log10'];
+const CONSTANT_NAMES = ['pi', 'e'];
+/** Any one letter but i, the imaginary unit. */
+const VARIABLE_NAME = /^[a-hj-zA-Z]$/;
+
+const SUPERSCRIPT_DIGITS = '⁰¹²³⁴⁵⁶⁷⁸⁹';
+
+/** Rewrites what people type or paste into mathjs syntax. */
+function normalizeNotation(text) {
+  return text
+    .replace(/\s+/g, ' ')
+    .replace(
+      /[⁰¹²³⁴-⁹]+/g,
+      (digits) => `^${[...digits].map((digit) => SUPERSCRIPT_DIGITS.indexOf(digit)).join('')}`,
+    )
+    .replace(/[−–]/g, '-')
+    .replace(/[×·⋅]/g, '*')
+    .replace(/÷/g, '/')
+    .replace(/\*\*/g, '^')
+    .replace(/π/g, ' pi ')
+    .replace(/√\s*([\d.]+|[a-z])/g, ' sqrt($1)')
+    .replace(/√/g, ' sqrt')
+    .replace(/(?<![a-zA-Z])([a-zA-Z]) ?\(/g, '$1*(');
+}
+
+function isAllowedNode(node, path) {
+  switch (node.type) {
+    case 'ConstantNode':
+      return Number.isFinite(node.value);
+    case 'ParenthesisNode':
+      return true;
+    case 'OperatorNode':
+      return ALLOWED_OPERATORS.includes(node.fn);
+    case 'FunctionNode':
+      return ALLOWED_FUNCTIONS.includes(node.name) && node.args.length === 1;
+    case 'SymbolNode':
+      return path === 'fn' || CONSTANT_NAMES.includes(node.name) || VARIABLE_NAME.test(node.name);
+    default:
+      return false;
+  }
+}
+
+function parseSyntax(source) {
+  try {
+    return parse(source);
+  } catch {
+    // Text that is not an expression, such as a word problem, is a normal input here.
+    return null;
+  }
+}
+
+/** Returns the mathjs syntax tree of untrusted `text`, or null unless it is plain algebra. */
+export function parseExpression(text) {
+  const source = normalizeNotation(text).trim();
+  if (!ALLOWED_CHARACTERS.test(source) || INEXACT_LITERAL.test(source)) {
+    return null;
+  }
+  const tree = parseSyntax(source);
+  if (!tree || tree.filter(() => true).length > MAX_NODE_COUNT) {
+    return null;
+  }
+  return tree.filter((node, path) => !isAllowedNode(node, path)).length === 0 ? tree : null;
+}
+
+export function getVariableNames(trees) {
+  const symbols = trees.flatMap((tree) =>
+    tree.filter((node, path) => node.isSymbolNode && path !== 'fn'),
+  );
+  const names = symbols
+    .map((symbol) => symbol.name)
+    .filter((name) => !CONSTANT_NAMES.includes(name));
+  return [...new Set(names)];
+}
