@@ -7,7 +7,9 @@ const scheduler = fsrs({ enable_short_term: false });
 
 function toFsrsCard(schedule, now) {
   const emptyCard = createEmptyCard(now);
-  if (!schedule) return emptyCard;
+  if (!schedule) {
+    return emptyCard;
+  }
   return {
     ...emptyCard,
     due: schedule.dueAt,

@@ -22,7 +22,9 @@ function getQueuedCardIds(cardIds, grades) {
   let queue = cardIds;
   for (const { cardId, outcome } of grades) {
     queue = queue.filter((id) => id !== cardId);
-    if (outcome === Outcome.AGAIN) queue.push(cardId);
+    if (outcome === Outcome.AGAIN) {
+      queue.push(cardId);
+    }
   }
   return queue;
 }

@@ -7,6 +7,14 @@ export function replaceText(scan, text) {
   return { result: { ...scan.result, text, sourceLang: null }, hasUserEdits: true };
 }
 
+/** The target before the user has chosen one: the app's language, unless the text is in it. */
+export function getDefaultTargetLang(sourceLang, appLanguage) {
+  if (sourceLang !== appLanguage) {
+    return appLanguage;
+  }
+  return appLanguage === 'en' ? 'es' : 'en';
+}
+
 export function isTranslationStale(result, currentText) {
   return Boolean(result.translatedText) && result.translatedSourceText !== currentText;
 }

@@ -23,6 +23,17 @@ export function getVinFactRows(vinDecode, t) {
   }));
 }
 
+/** Returns the model's statements as `{ key, value }` rows, without those that vPIC supplied. */
+export function getSpecRows({ make, model, yearRange, specs, vinDecode }, t) {
+  const facts = vinDecode?.facts ?? {};
+  const identityRows = [
+    { key: t('vehicle.facts.make'), value: !facts.make && make },
+    { key: t('vehicle.facts.model'), value: !facts.model && model },
+    { key: t('vehicle.years'), value: !vinDecode && yearRange },
+  ];
+  return [...identityRows.filter((row) => row.value), ...specs];
+}
+
 export function formatYearAndBody({ yearRange, vinDecode }) {
   return joinDetails([vinDecode?.facts.modelYear ?? yearRange, vinDecode?.facts.bodyStyle]);
 }
@@ -55,7 +66,7 @@ export const vehicleResult = {
   },
 
   getShareText({ result }, t) {
-    const { specs, history, parts, vinDecode } = result.payload;
+    const { history, parts, vinDecode } = result.payload;
     const formatUnverifiedHeading = (key) => `${t(key)} (${t('vehicle.unverified')})`;
     return joinParagraphs([
       joinLines([result.label, formatYearAndBody(result.payload)]),
@@ -65,7 +76,10 @@ export const vehicleResult = {
         `${t('vehicle.specs')} (${t('vehicle.vpicSource')})`,
         getVinFactRows(vinDecode, t).map(formatRow),
       ),
-      formatBulletList(formatUnverifiedHeading('vehicle.typicalSpecs'), specs.map(formatRow)),
+      formatBulletList(
+        formatUnverifiedHeading('vehicle.typicalSpecs'),
+        getSpecRows(result.payload, t).map(formatRow),
+      ),
       formatBulletList(formatUnverifiedHeading('vehicle.history'), history),
       history.length > 0 && t('vehicle.historyNote'),
       formatBulletList(formatUnverifiedHeading('vehicle.parts'), parts),

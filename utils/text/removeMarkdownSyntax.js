@@ -5,5 +5,6 @@ export function removeMarkdownSyntax(markdown) {
     .replace(/^#{1,6} +|^> ?/gm, '')
     .replace(/^( *)[-*+] +/gm, '$1• ')
     .replace(/\*\*([^*\n]+)\*\*/g, '$1')
-    .replace(/`/g, '');
+    .replace(/`/g, '')
+    .replace(/\\([\\*_[\]<>#])/g, '$1');
 }

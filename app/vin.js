@@ -1,0 +1,1 @@
+export { VinScreen as default } from '../screens/vin/VinScreen';

@@ -1,0 +1,35 @@
+import { useTranslation } from 'react-i18next';
+import { UNDO_TIMEOUT_MS } from '../../constants/scans';
+import { useStores } from '../../contexts/StoresContext';
+import { useDialogs } from '../../hooks/useDialogs';
+import { useToast } from '../../hooks/useToast';
+import { removeCard, restoreCard, updateCard } from '../../utils/flashcards/cardUpdates';
+import { CardEditor } from './CardEditor';
+
+/** Returns `editCard(card)`, which opens the dialog that changes or deletes a card of the scan. */
+export function useEditCard(scanId) {
+  const { t } = useTranslation();
+  const { scans } = useStores();
+  const { showModal } = useDialogs();
+  const { showToast } = useToast();
+
+  async function deleteCard(card) {
+    await scans.updateScan(scanId, (scan) => removeCard(scan, card.id));
+    showToast(t('study.cardDeleted'), {
+      actionLabel: t('common.undo'),
+      onAction: () => scans.updateScan(scanId, (scan) => restoreCard(scan, card)),
+      durationMs: UNDO_TIMEOUT_MS,
+    });
+  }
+
+  return function editCard(card) {
+    return showModal((close) => (
+      <CardEditor
+        card={card}
+        onSave={(changes) => scans.updateScan(scanId, (scan) => updateCard(scan, card.id, changes))}
+        onDelete={() => deleteCard(card)}
+        onClose={close}
+      />
+    ));
+  };
+}

@@ -1,0 +1,33 @@
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { RADII, SPACING } from '../../../constants/tokens';
+import { useTheme } from '../../../contexts/ThemeContext';
+import { TextRow } from './TextRow';
+
+export function StepRow({ stepNumber, text, children }) {
+  const { colors } = useTheme();
+  const marker = (
+    <View style={[styles.marker, { backgroundColor: colors.accentTint }]}>
+      <AppText variant="section" color="accentText">
+        {stepNumber}
+      </AppText>
+    </View>
+  );
+  return (
+    <TextRow text={text} leading={marker}>
+      {children}
+    </TextRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  marker: {
+    minWidth: 26,
+    minHeight: 26,
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginVertical: -2,
+    paddingHorizontal: SPACING.xs,
+    borderRadius: RADII.pill,
+  },
+});

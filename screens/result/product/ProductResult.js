@@ -1,0 +1,40 @@
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/Button';
+import { useOpenAppUrl } from '../../../hooks/useOpenLink';
+import { createAmazonSearchUrl } from '../../../utils/links/createAmazonSearchUrl';
+import { getProductSearchQuery } from '../../../utils/results/product';
+import { ConfidenceBadge } from '../ai/ConfidenceBadge';
+import { ListSection } from '../ai/ListSection';
+import { ResultHeading } from '../ai/ResultHeading';
+import { ResultPhoto } from '../ResultPhoto';
+import { ValueRow } from '../ai/ValueRow';
+
+const PHOTO_HEIGHT = 260;
+
+export function ProductResult({ scan }) {
+  const { t } = useTranslation();
+  const openAppUrl = useOpenAppUrl();
+  const { confidence, summary, payload } = scan.result;
+  const searchQuery = getProductSearchQuery(scan.result);
+
+  return (
+    <>
+      <ResultPhoto scan={scan} height={PHOTO_HEIGHT} />
+      <ResultHeading scan={scan} summary={summary}>
+        <ConfidenceBadge confidence={confidence} />
+      </ResultHeading>
+      <ListSection title={t('product.details')} footnote={t('product.searchNote')}>
+        <ValueRow
+          label={t('product.brand')}
+          value={payload.productBrand || t('product.unknownBrand')}
+        />
+        <ValueRow label={t('product.searchQuery')} value={searchQuery} />
+      </ListSection>
+      <Button
+        icon="cart-outline"
+        label={t('product.searchAmazon')}
+        onPress={() => openAppUrl(createAmazonSearchUrl(searchQuery))}
+      />
+    </>
+  );
+}

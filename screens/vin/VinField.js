@@ -1,0 +1,96 @@
+import { getStringAsync } from 'expo-clipboard';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Badge, BadgeRow } from '../../components/Badge';
+import { Card } from '../../components/Card';
+import { IconButton } from '../../components/IconButton';
+import { Notice } from '../../components/Notice';
+import { TextButton } from '../../components/TextButton';
+import { TextField } from '../../components/TextField';
+import { SPACING } from '../../constants/tokens';
+import { VIN_LENGTH, VinError } from '../../functions/shared/parseVin';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useToast } from '../../hooks/useToast';
+import { Caption } from '../result/ai/Caption';
+
+const ERROR_MESSAGE_KEYS = {
+  [VinError.INVALID_CHARACTER]: 'vehicle.vin.invalidCharacter',
+  [VinError.INVALID_LENGTH]: 'vehicle.vin.invalidLength',
+};
+
+/** `vinInput` is the state from useVinInput. */
+export function VinField({ vinInput, autoFocus, onScan }) {
+  const { t } = useTranslation();
+  const { showToast } = useToast();
+  const { text, characterCount, validVin, error, changeText, finishEditing } = vinInput;
+  const counts = { characterCount, totalCount: VIN_LENGTH };
+  useAnnouncement(validVin?.checksumValid && t('vehicle.vin.checkDigitValid'));
+
+  async function pasteText() {
+    const clipboardText = (await getStringAsync()).trim();
+    if (clipboardText === '') {
+      showToast(t('vehicle.vin.clipboardEmpty'));
+      return;
+    }
+    changeText(clipboardText);
+    finishEditing();
+  }
+
+  return (
+    <Card style={styles.card}>
+      <TextField
+        label={t('vehicle.vin.label')}
+        placeholder={t('vehicle.vin.placeholder')}
+        variant="mono"
+        value={text}
+        error={error && t(ERROR_MESSAGE_KEYS[error], counts)}
+        onChangeText={changeText}
+        onBlur={finishEditing}
+        autoFocus={autoFocus}
+        autoCapitalize="characters"
+        autoComplete="off"
+        autoCorrect={false}
+        spellCheck={false}
+        enterKeyHint="done"
+        trailing={
+          <IconButton
+            icon="barcode-outline"
+            color="accentText"
+            label={t('vehicle.vin.scan')}
+            onPress={onScan}
+          />
+        }
+        style={styles.input}
+      />
+      <View style={styles.status}>
+        <View aria-live="polite" style={styles.statusText}>
+          {validVin?.checksumValid ? (
+            <BadgeRow>
+              <Badge
+                tone="success"
+                icon="checkmark-circle"
+                label={t('vehicle.vin.checkDigitValid')}
+              />
+            </BadgeRow>
+          ) : (
+            <Caption text={t('vehicle.vin.characterCount', counts)} />
+          )}
+        </View>
+        <TextButton label={t('vehicle.vin.paste')} onPress={pasteText} />
+      </View>
+      {validVin?.checksumValid === false && (
+        <View style={styles.warning}>
+          <Notice icon="warning-outline" message={t('vehicle.vin.checkDigitWarning')} />
+        </View>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: SPACING.xs, padding: SPACING.screen, paddingBottom: SPACING.xs },
+  input: { paddingRight: 0 },
+  status: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  statusText: { flex: 1 },
+  warning: { marginBottom: SPACING.md },
+});

@@ -1,0 +1,79 @@
+import { useLocalSearchParams, useRouter } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { ListRow } from '../../components/ListRow';
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { useStores } from '../../contexts/StoresContext';
+import { useDialogs } from '../../hooks/useDialogs';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useOpenAnalysis } from '../../hooks/useOpenAnalysis';
+import { Footnote } from '../result/ai/Footnote';
+import { ListSection } from '../result/ai/ListSection';
+import { useVinInput } from './useVinInput';
+import { VinField } from './VinField';
+import { VinPreview } from './VinPreview';
+
+/** The route's `vin` parameter is a VIN that the camera read from a barcode. */
+export function VinScreen() {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const { scans } = useStores();
+  const { confirmAction } = useDialogs();
+  const openAnalysis = useOpenAnalysis();
+  const scannedVin = String(useLocalSearchParams().vin ?? '');
+  const vinInput = useVinInput(scannedVin);
+  const [isSubmitted, setIsSubmitted] = useState(false);
+  const { text, validVin } = vinInput;
+
+  function confirmDiscard() {
+    return confirmAction({
+      title: t('vehicle.vin.discardTitle'),
+      confirmLabel: t('vehicle.vin.discard'),
+      isDestructive: true,
+    });
+  }
+  useLeaveGuard(text === scannedVin || text === '' ? null : confirmDiscard);
+
+  async function decodeVin() {
+    const { vin } = validVin;
+    const scan = await scans.createScan({ mode: 'vehicle', title: vin, analysisInput: { vin } });
+    setIsSubmitted(true);
+    openAnalysis(scan.id);
+  }
+
+  const footer = (
+    <>
+      <Footnote text={t('vehicle.vin.cost')} isCentered />
+      <Button
+        label={t('vehicle.vin.decode')}
+        disabled={!validVin}
+        isBusy={isSubmitted}
+        onPress={decodeVin}
+      />
+    </>
+  );
+
+  return (
+    <Screen
+      header={<ScreenHeader title={t('vehicle.vin.title')} backStyle="close" />}
+      footer={footer}
+    >
+      <VinField
+        vinInput={vinInput}
+        autoFocus={scannedVin === ''}
+        onScan={() => router.replace('/camera?mode=vehicle')}
+      />
+      {validVin ? (
+        <VinPreview validVin={validVin} />
+      ) : (
+        <ListSection title={t('vehicle.vin.locations')}>
+          <ListRow icon="car-outline" title={t('vehicle.vin.windshield')} />
+          <ListRow icon="barcode-outline" title={t('vehicle.vin.door')} />
+          <ListRow icon="document-text-outline" title={t('vehicle.vin.papers')} />
+        </ListSection>
+      )}
+    </Screen>
+  );
+}
