@@ -8,6 +8,7 @@ import { installOfflineFetch } from './fakes/installOfflineFetch';
 import { withCameraError } from './fakes/withCameraError';
 import { withFaults } from './fakes/withFaults';
 import { withModelBehavior } from './fakes/withModelBehavior';
+import { withoutDevKeys } from './fakes/withoutDevKeys';
 import { withSampleGallery } from './fakes/withSampleGallery';
 
 const FIREBASE_CONFIG = { projectId: PROJECT_ID, apiKey: 'demo-api-key', appId: 'demo-app-id' };
@@ -23,7 +24,10 @@ export function createDevServices({ deviceServices, persistence, connection }) {
   const { Camera, files, imagePicker, keyValueStorage } = deviceServices;
 
   return {
-    ...withFaults(deviceServices, devSettings),
+    ...withFaults(
+      { ...deviceServices, keyValueStorage: withoutDevKeys(keyValueStorage) },
+      devSettings,
+    ),
     Camera: withCameraError(Camera, devSettings),
     imagePicker: withSampleGallery(imagePicker, { devSettings, devServer, files }),
     backend: withModelBehavior(backend, { devSettings, devServer }),

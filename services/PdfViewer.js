@@ -3,8 +3,8 @@ import { StyleSheet } from 'react-native';
 
 const PAGE_SPACING = 12;
 
-/** Draws a local PDF. `uri` comes from `files.getFileUri`. */
-export function PdfViewer({ uri, onError, style }) {
+/** Draws a local PDF, opened at the 1-based `pageNumber`. `uri` comes from `files.getFileUri`. */
+export function PdfViewer({ uri, pageNumber = 1, onError, style }) {
   // Loaded on first use: the import starts react-native-blob-util, which launch does not need.
   const Pdf = require('react-native-pdf').default;
   const source = useMemo(() => ({ uri }), [uri]);
@@ -12,6 +12,7 @@ export function PdfViewer({ uri, onError, style }) {
   return (
     <Pdf
       source={source}
+      page={pageNumber}
       trustAllCerts={false}
       spacing={PAGE_SPACING}
       onError={onError}

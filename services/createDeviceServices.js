@@ -11,6 +11,7 @@ export function createDeviceServices() {
     authDomain: process.env.EXPO_PUBLIC_FIREBASE_AUTH_DOMAIN,
     projectId: process.env.EXPO_PUBLIC_FIREBASE_PROJECT_ID,
     appId: process.env.EXPO_PUBLIC_FIREBASE_APP_ID,
+    functionsOrigin: process.env.EXPO_PUBLIC_FUNCTIONS_ORIGIN || undefined,
   };
 
   return {

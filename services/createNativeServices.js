@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { openSettings, openURL } from 'expo-linking';
-// eslint-disable-next-line import/named -- Only the package's React Native build has this export.
+
 import { getReactNativePersistence } from 'firebase/auth';
 import { createCamera } from './camera/createCamera';
 import { createCameraPermission } from './camera/createCameraPermission';

@@ -13,6 +13,12 @@ test('returns what was stored', async () => {
   expect(await storage.multiGet(await storage.getAllKeys())).toEqual([['scan:1', '{}']]);
 });
 
+test("does not list Firebase's keys", async () => {
+  await AsyncStorage.setItem('firebase:authUser:key:anonymous', '{}');
+
+  expect(await storage.getAllKeys()).not.toContain('firebase:authUser:key:anonymous');
+});
+
 test.each([
   ['Android', 'database or disk is full (code 13 SQLITE_FULL)'],
   [

@@ -33,6 +33,7 @@ export function createDevServerClient(url) {
     setModelBehavior: (requestId, behavior) =>
       postJson('/model/behaviors', { requestId, behavior }),
     setUsedToday: (uid, usedToday) => postJson(`/users/${uid}/quota`, { usedToday }),
-    processDeletionRequests: () => postJson('/jobs/processDeletionRequests', {}),
+    /** Without `uid`, the requests of every user. */
+    processDeletionRequests: (uid) => postJson('/jobs/processDeletionRequests', { uid }),
   };
 }

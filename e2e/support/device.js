@@ -69,7 +69,7 @@ export async function pickFiles(page, button, files) {
 
 /** Presses the camera's gallery button and picks `files`. */
 export function importImages(page, files) {
-  return pickFiles(page, page.getByRole('button', { name: /gallery/i }), files);
+  return pickFiles(page, page.getByRole('button', { name: 'Choose a photo' }), files);
 }
 
 /** Presses `button` and returns the file that the app shares, as `{ fileName, bytes }`. */

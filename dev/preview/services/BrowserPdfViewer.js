@@ -5,7 +5,7 @@ const PAGE_WIDTH_PX = 860;
 const PAGES_STYLE = { display: 'grid', gap: 12 };
 
 /** index.html loads pdf.js, whose module format Metro cannot bundle. */
-async function drawPages(uri, container, signal) {
+async function drawPages(uri, { container, signal, initialPageNumber }) {
   const { getDocument, GlobalWorkerOptions } = globalThis.pdfjsLib;
   GlobalWorkerOptions.workerSrc = '/vendor/pdf.worker.min.mjs';
   const data = await (await fetch(uri)).arrayBuffer();
@@ -28,25 +28,30 @@ async function drawPages(uri, container, signal) {
         return;
       }
       container.append(canvas);
+      // The page can reach the top only once the pages after it exist.
+      if (initialPageNumber > 1 && pageNumber - initialPageNumber <= 1) {
+        container.children[initialPageNumber - 1]?.scrollIntoView({ container: 'nearest' });
+      }
     }
   } finally {
     await loadingTask.destroy();
   }
 }
 
-export function BrowserPdfViewer({ uri, onError, style }) {
+export function BrowserPdfViewer({ uri, pageNumber = 1, onError, style }) {
   const containerRef = useRef(null);
   const reportError = useEffectEvent((error) => onError(error));
 
   useEffect(() => {
     const container = containerRef.current;
     const abortController = new AbortController();
-    drawPages(uri, container, abortController.signal).catch((error) => reportError(error));
+    const options = { container, signal: abortController.signal, initialPageNumber: pageNumber };
+    drawPages(uri, options).catch((error) => reportError(error));
     return () => {
       abortController.abort();
       container.replaceChildren();
     };
-  }, [uri]);
+  }, [uri, pageNumber]);
 
   return (
     <ScrollView tabIndex={0} style={style}>
