@@ -1,10 +1,10 @@
 import { useState } from 'react';
-import { useConfirmLeaveDocument } from '../../hooks/useConfirmLeaveDocument';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { findInvalidPageIndex, getEditablePages } from '../../utils/document/documentRecord';
 import { PageEditor } from './PageEditor';
 import { PageOrder } from './PageOrder';
 import { SaveFooter } from './SaveFooter';
+import { useConfirmLeaveDocument } from './useConfirmLeaveDocument';
 import { useDocumentSave } from './useDocumentSave';
 
 export function DocumentEditor({ scan }) {

@@ -25,6 +25,7 @@ export function PageOrderRow({ page, index, pageCount, onMove }) {
       ]}
     >
       <Pressable
+        role="none"
         accessible={false}
         tabIndex={-1}
         delayLongPress={DRAG_DELAY_MS}

@@ -17,7 +17,7 @@ export function PagePreview({ page }) {
       {uri && (
         <Image
           accessible
-          alt={t('document.previewOf', { filter: t(`document.filters.${page.filter}`) })}
+          aria-label={t('document.previewOf', { filter: t(`document.filters.${page.filter}`) })}
           source={{ uri }}
           resizeMode="contain"
           fadeDuration={0}

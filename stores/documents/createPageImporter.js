@@ -12,22 +12,33 @@ import { yieldToEventLoop } from '../../utils/yieldToEventLoop.js';
 export function createPageImporter({ services, scans, updateDraftPages }) {
   const { createId, files } = services;
 
-  async function storePage(scanId, sourceUri, filter) {
+  /** Stores the photo and resolves to `commit(page)`. If that fails, the photo is removed again. */
+  async function storePage({ scanId, sourceUri, filter }, commit) {
     const photo = await scans.storeImage(scanId, sourceUri);
-    const photoBytes = await files.readFile(photo.imageUri);
-    const detectedCorners = locatePage(photoBytes, { width: photo.width, height: photo.height });
-    return createPage({ id: createId(), photo, detectedCorners, filter });
+    try {
+      const photoBytes = await files.readFile(photo.imageUri);
+      const detectedCorners = locatePage(photoBytes, { width: photo.width, height: photo.height });
+      return await commit(createPage({ id: createId(), photo, detectedCorners, filter }));
+    } catch (error) {
+      await Promise.allSettled(
+        [photo.imageUri, photo.thumbnailUri].map((path) => files.removePath(path)),
+      );
+      throw error;
+    }
   }
 
-  async function createDraft(sourceUri, title) {
+  function createDraft(sourceUri, title) {
     const id = createId();
-    const page = await storePage(id, sourceUri);
-    return scans.createScan({ id, mode: 'document', title, ...getDraftFields(null, [page]) });
+    return storePage({ scanId: id, sourceUri }, (page) =>
+      scans.createScan({ id, mode: 'document', title, ...getDraftFields(null, [page]) }),
+    );
   }
 
-  async function appendPage(scan, sourceUri) {
-    const page = await storePage(scan.id, sourceUri, getEditablePages(scan).at(-1).filter);
-    return updateDraftPages(scan.id, (pages) => [...pages, page]);
+  function appendPage(scan, sourceUri) {
+    const { filter } = getEditablePages(scan).at(-1);
+    return storePage({ scanId: scan.id, sourceUri, filter }, (page) =>
+      updateDraftPages(scan.id, (pages) => [...pages, page]),
+    );
   }
 
   /**
@@ -61,11 +72,12 @@ export function createPageImporter({ services, scans, updateDraftPages }) {
   }
 
   /** Replaces the photo of `pageId`. The page keeps its id, index and filter. */
-  async function retakePage(scanId, pageId, sourceUri) {
-    const newPage = await storePage(scanId, sourceUri);
-    return updateDraftPages(scanId, (pages) =>
-      pages.map((page) =>
-        page.id === pageId ? { ...newPage, id: pageId, filter: page.filter } : page,
+  function retakePage(scanId, pageId, sourceUri) {
+    return storePage({ scanId, sourceUri }, (newPage) =>
+      updateDraftPages(scanId, (pages) =>
+        pages.map((page) =>
+          page.id === pageId ? { ...newPage, id: pageId, filter: page.filter } : page,
+        ),
       ),
     );
   }

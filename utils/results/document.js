@@ -10,5 +10,5 @@ export const documentResult = {
   getSubtitle,
   // A document's only text is `extractedText`, which search reads for every mode.
   getSearchText: () => '',
-  getShareText: (scan, t) => scan.extractedText ?? getSubtitle(scan, t),
+  getShareText: (scan) => scan.extractedText ?? '',
 };

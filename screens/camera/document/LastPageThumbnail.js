@@ -12,6 +12,7 @@ export function LastPageThumbnail({ pages }) {
   return (
     <View aria-hidden style={styles.container}>
       <Image
+        aria-hidden
         source={{ uri: files.getFileUri(pages.at(-1).thumbnailUri) }}
         style={[styles.image, { borderColor: colors.onFill }]}
       />

@@ -6,18 +6,26 @@ import { poolPixels } from './poolPixels.js';
 const INK_RADIUS_CELLS = 2;
 const BLANK_PAPER_PERCENTILE = 0.75;
 const MIN_GRAIN_REFLECTANCE = 0.88;
+const MIN_INK_CONTRAST = 0.2;
 
 /**
- * Each function takes the reflectance of the darkest ink nearby (0 is black, 1 is paper) and
+ * `getLevels(ink)` takes the reflectance of the darkest ink nearby (0 is black, 1 is paper) and
  * returns the reflectances that become pure black and pure white there.
  */
-const LEVEL_FUNCTIONS = {
+const FILTERS = {
   // Faint pencil gains contrast; a picture, which has dark tones, keeps its range.
-  gray: (ink) => ({ black: Math.min(0.55, 0.85 * ink), white: 0.95 }),
-  // The threshold lies between ink and paper (Bernsen, 1986). The narrow ramp antialiases glyphs.
-  bw: (ink) => {
-    const contrast = Math.max(1 - ink, 0.17);
-    return { black: 1 - 0.7 * contrast, white: 1 - 0.3 * contrast };
+  gray: {
+    printedAreaRatio: 0.88,
+    getLevels: (ink) => ({ black: Math.min(0.55, 0.85 * ink), white: 0.95 }),
+  },
+  // The threshold lies between ink and paper (Bernsen, 1986); the narrow ramp antialiases glyphs.
+  // Light fills count as paper, so that the text in a shaded table cell stays legible.
+  bw: {
+    printedAreaRatio: 0.6,
+    getLevels(ink) {
+      const contrast = Math.max(1 - ink, MIN_INK_CONTRAST);
+      return { black: 1 - 0.7 * contrast, white: 1 - 0.3 * contrast };
+    },
   },
 };
 
@@ -26,8 +34,9 @@ const LEVEL_FUNCTIONS = {
  * are the lumas that `filter` ('gray' or 'bw') maps to black and to white at each point.
  */
 export function createLevelsMap(pixels, filter) {
+  const { printedAreaRatio, getLevels } = FILTERS[filter];
   const { brightest, darkest } = poolPixels(pixels);
-  const illumination = estimateIllumination(brightest).values;
+  const illumination = estimateIllumination(brightest, printedAreaRatio).values;
   const reflectances = illumination.map((paperLuma, index) =>
     Math.min(255, (255 * darkest.values[index]) / paperLuma),
   );
@@ -38,7 +47,7 @@ export function createLevelsMap(pixels, filter) {
     getPercentile(reflectances, BLANK_PAPER_PERCENTILE) / 255,
   );
   const levelsByInk = Array.from({ length: 256 }, (_value, ink) =>
-    LEVEL_FUNCTIONS[filter](ink / 255 / grainReflectance),
+    getLevels(ink / 255 / grainReflectance),
   );
 
   const data = new Uint8Array(4 * inks.length).fill(255);

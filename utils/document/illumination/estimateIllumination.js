@@ -3,12 +3,10 @@ import { inpaintGrid } from './inpaintGrid.js';
 import { dilateGrid, erodeGrid, fillHoles } from './morphology.js';
 
 /** Half the width of the thickest pen or type stroke, as a fraction of the page's long side. */
-const STROKE_RADIUS_FRACTION = 0.012;
+const STROKE_RADIUS_FRACTION = 0.007;
 const PAPER_PERCENTILE = 0.99;
 /** No shadow is darker than this fraction of the lit paper. */
 const MIN_SHADOW_RATIO = 0.28;
-/** An enclosed region darker than this fraction of its surroundings is a picture or a fill. */
-const MIN_ENCLOSED_RATIO = 0.86;
 /** A shadow tints paper by less than this, in red and blue chromaticity combined. */
 const MAX_TINT = 0.16;
 
@@ -17,9 +15,10 @@ const MAX_TINT = 0.16;
  * poolPixels. Dividing the page by it removes shadows.
  *
  * A morphological closing removes the text. What stays dark is shadow or printed area. A shadow
- * enters from outside the page and keeps the paper's hue; the rest is interpolated over.
+ * enters from outside the page and keeps the paper's hue; the rest is interpolated over. An
+ * enclosed region is printed when it is darker than `printedAreaRatio` of its surroundings.
  */
-export function estimateIllumination(brightest) {
+export function estimateIllumination(brightest, printedAreaRatio) {
   const radius = Math.ceil(STROKE_RADIUS_FRACTION * Math.max(brightest.width, brightest.height));
   // The extra cell of erosion undoes the pooling, which would outline each shadow in gray.
   const background = erodeGrid(dilateGrid(brightest, radius), radius + 1);
@@ -32,12 +31,12 @@ export function estimateIllumination(brightest) {
       Math.abs(brightest.blueShares[index] - paper.blueShare);
     const isPaper =
       luma >= MIN_SHADOW_RATIO * paper.luma &&
-      luma >= MIN_ENCLOSED_RATIO * enclosing.values[index] &&
+      luma >= printedAreaRatio * enclosing.values[index] &&
       tint <= MAX_TINT;
     return isPaper ? luma : 0;
   });
   // Eroding widens the unknown regions over their blurred outlines.
-  const isKnown = erodeGrid({ ...background, values: paperValues }, 1).values;
+  const isKnown = erodeGrid({ ...background, values: paperValues }, radius + 1).values;
   const knownValues = paperValues.map((luma, index) => (isKnown[index] ? luma : 0));
   // Light print on a dark page has no blank paper to measure, so its lighting counts as even.
   const hasPaper = knownValues.some((luma) => luma > 0);
