@@ -31,7 +31,7 @@ export function BarcodeCapture() {
   const isPaused = isImporting || isReadingSavedImage;
   const targetBarcode = useLiveScan({ reanalyzedScan, isContinuous, isPaused });
 
-  const liveHint = t(isContinuous ? 'barcode.capture.continuousHint' : 'modes.barcode.hint');
+  const liveHint = t(isContinuous ? 'barcode.capture.continuousHint' : 'barcode.capture.hint');
   const continuousSwitch = (
     <CameraButton
       role="switch"

@@ -4,7 +4,7 @@ import { ActionTile, ActionTileRow } from '../../../components/ActionTile';
 import { Button } from '../../../components/Button';
 import { SPACING } from '../../../constants/tokens';
 import { useDialogs } from '../../../hooks/useDialogs';
-import { useOpenLink } from '../../../hooks/useOpenLink';
+import { useOpenLink } from '../../../components/links/useOpenLink';
 import { useShare } from '../../../hooks/useShare';
 import { maskWifiPassword } from '../../../utils/barcode/payloads/parseWifi';
 import { createWebSearchUrl } from '../../../utils/links/createWebSearchUrl';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
-import { useOpenAppUrl, useOpenLink } from '../../../hooks/useOpenLink';
+import { useOpenAppUrl, useOpenLink } from '../../../components/links/useOpenLink';
 import { createEmailUrl, createMapUrl, createPhoneUrl } from '../../../utils/barcode/createAppUrl';
 import { parseWebAddress } from '../../../utils/barcode/payloads/parseLink';
 

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
-import { useOpenAppUrl, useOpenLink } from '../../../hooks/useOpenLink';
+import { useOpenAppUrl, useOpenLink } from '../../../components/links/useOpenLink';
 import { useShare } from '../../../hooks/useShare';
 import {
   createEmailUrl,

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
-import { useOpenAppUrl } from '../../../hooks/useOpenLink';
+import { useOpenAppUrl } from '../../../components/links/useOpenLink';
 import { createAmazonSearchUrl } from '../../../utils/links/createAmazonSearchUrl';
 import { getProductSearchQuery } from '../../../utils/results/product';
 import { ConfidenceBadge } from '../ai/ConfidenceBadge';

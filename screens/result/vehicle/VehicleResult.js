@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Badge } from '../../../components/Badge';
 import { ListRow } from '../../../components/ListRow';
 import { Notice } from '../../../components/Notice';
-import { useOpenAppUrl } from '../../../hooks/useOpenLink';
+import { useOpenAppUrl } from '../../../components/links/useOpenLink';
 import { createAmazonSearchUrl } from '../../../utils/links/createAmazonSearchUrl';
 import {
   createPartSearchQuery,

@@ -1,3 +1,5 @@
+/* eslint-disable no-restricted-globals -- runs in the WebView */
+
 /** Larger images are reduced for the retries, smaller ones enlarged. */
 const MAX_ENLARGED_SIDE_PX = 2048;
 const ENLARGEMENT_SCALE = 2;

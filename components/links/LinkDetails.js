@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { RADII, SPACING } from '../constants/tokens';
-import { useTheme } from '../contexts/ThemeContext';
-import { LinkWarning } from '../utils/links/parseWebUrl';
-import { AppText } from './AppText';
-import { Notice } from './Notice';
+import { RADII, SPACING } from '../../constants/tokens';
+import { useTheme } from '../../contexts/ThemeContext';
+import { LinkWarning } from '../../utils/links/parseWebUrl';
+import { AppText } from '../AppText';
+import { Notice } from '../Notice';
 
 const WARNING_ICONS = {
   [LinkWarning.LOOK_ALIKE]: 'text-outline',
