@@ -12,4 +12,6 @@ module.exports = {
   maxWorkers: 2,
   testTimeout: 120_000,
   verbose: true,
+  // The functions log every failure that a test provokes.
+  silent: true,
 };

@@ -6,15 +6,12 @@ import '@mathjax/src/js/input/tex/base/BaseConfiguration.js';
 import { mathjax } from '@mathjax/src/js/mathjax.js';
 import { SVG } from '@mathjax/src/js/output/svg.js';
 import '@mathjax/src/js/util/asyncLoad/esm.js';
+import { isSafeLatex } from './isSafeLatex.js';
 
-const MAX_LATEX_CHARACTERS = 1000;
 const MAX_WIDTH_EM = 80;
 const MAX_HEIGHT_EM = 30;
 const VIEW_BOX_UNITS_PER_EM = 1000;
 
-/** These keep state between formulas, set arbitrary attributes, or allocate by a given count. */
-const FORBIDDEN_COMMANDS =
-  /\\(DeclareMathOperator|mmlToken|label|tag|ref|eqref)(?![a-zA-Z])|alignat|alignedat/;
 /** Any other element needs MathJax's style sheet or a system font. */
 const UNSUPPORTED_ELEMENT = /<(?!\/|(svg|g|path|rect)[ >])/;
 const UNUSED_ATTRIBUTES = / (data-[\w-]+|style|role|focusable|aria-hidden)="[^"]*"/g;
@@ -42,7 +39,7 @@ async function convertToSvgElement(latex) {
 
 /** Returns `{ svg, widthEm, heightEm }` drawn in currentColor, or null if it cannot be typeset. */
 export async function renderLatex(latex) {
-  if (latex.length > MAX_LATEX_CHARACTERS || FORBIDDEN_COMMANDS.test(latex)) {
+  if (!isSafeLatex(latex)) {
     return null;
   }
   const element = await convertToSvgElement(latex.replace(/^\$+|\$+$/g, ''));

@@ -1,4 +1,5 @@
 import sharp from 'sharp';
+import { MAX_TITLE_CHARACTERS } from '../../../functions/shared/limits.js';
 import { findPlateVin } from '../../../functions/vin/findPlateVin.js';
 import { SAMPLE_PROBLEM } from '../../samples/sampleContent.js';
 import { createStudyAnswer } from './createStudyAnswer.js';
@@ -6,17 +7,27 @@ import { createTranslation, detectLanguage } from './createTranslation.js';
 import { englishAnswers } from './englishAnswers.js';
 import { spanishAnswers } from './spanishAnswers.js';
 
-/** In bits. A sheet of one color has less, and any real subject has more. */
-const MIN_SUBJECT_ENTROPY = 3.5;
-const MAX_LABEL_CHARACTERS = 80;
+/** In 8-bit levels. A sheet of one color varies less, and any real subject more. */
+const MIN_SUBJECT_DEVIATION = 3;
+const IMAGE_CENTER = { left: 16, top: 16, width: 32, height: 32 };
+const PLAIN_ARITHMETIC = /^[\d(][\d.() ]*([-+*/][\d.() ]+)+=?$/m;
 
 function getWrittenAnswers(lang) {
   return lang === 'es' ? spanishAnswers : englishAnswers;
 }
 
+async function hasSubject(image) {
+  const center = await sharp(image)
+    .resize(64, 64, { fit: 'fill' })
+    .extract(IMAGE_CENTER)
+    .png()
+    .toBuffer();
+  const { channels } = await sharp(center).stats();
+  return channels.some((channel) => channel.stdev >= MIN_SUBJECT_DEVIATION);
+}
+
 async function getSampleAnswer({ name, lang, images }) {
-  const { entropy } = await sharp(await sharp(images[0]).resize(128).toBuffer()).stats();
-  return entropy < MIN_SUBJECT_ENTROPY ? null : getWrittenAnswers(lang)[name];
+  return (await hasSubject(images[0])) ? getWrittenAnswers(lang)[name] : null;
 }
 
 async function readPages({ images, recognizeText }) {
@@ -32,7 +43,7 @@ async function answerOcr(request) {
   if (text === '') {
     return null;
   }
-  const label = text.split('\n')[0].slice(0, MAX_LABEL_CHARACTERS);
+  const label = text.split('\n')[0].slice(0, MAX_TITLE_CHARACTERS);
   const { summary } = getWrittenAnswers(request.lang).ocr;
   return { confidence, label, summary, text, sourceLang: detectLanguage(text) };
 }
@@ -68,9 +79,12 @@ async function answerMath(request) {
   if (request.images.length === 0) {
     return solveProblem(request.text, options);
   }
-  // tesseract.js cannot read exponents or fractions, so a photo gets the sample problem.
-  const hasSubject = (await getSampleAnswer(request)) !== null;
-  return hasSubject ? solveProblem(SAMPLE_PROBLEM, options) : null;
+  if (!(await hasSubject(request.images[0]))) {
+    return null;
+  }
+  // tesseract.js garbles exponents and fractions, so only plain arithmetic is read from a photo.
+  const [calculation = ''] = PLAIN_ARITHMETIC.exec((await readPages(request)).text) ?? [];
+  return solveProblem(calculation, options) ?? solveProblem(SAMPLE_PROBLEM, options);
 }
 
 const ANSWERER_BY_NAME = {

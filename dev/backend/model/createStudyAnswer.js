@@ -1,9 +1,12 @@
-import { MAX_FLASHCARD_COUNT, MIN_FLASHCARD_COUNT } from '../../../functions/shared/limits.js';
+import {
+  MAX_FLASHCARD_COUNT,
+  MAX_TITLE_CHARACTERS,
+  MIN_FLASHCARD_COUNT,
+} from '../../../functions/shared/limits.js';
 
 const DEFINITION = /^(?<term>(?:\S+ ){0,2}\S+) (?<verb>is|are|es|son) (?<meaning>.{10,}?)\.?$/u;
 const KEYWORD = /\p{L}{4,}/gu;
 const MAX_SENTENCE_CHARACTERS = 400;
-const MAX_TITLE_CHARACTERS = 80;
 
 function capitalizeText(text) {
   return text[0].toUpperCase() + text.slice(1);

@@ -1,0 +1,127 @@
+import fc from 'fast-check';
+import { parseExpression } from '../../../functions/math/parseExpression.js';
+import { parseProblem, parseSolutions } from '../../../functions/math/parseProblem.js';
+import { verifySolutions } from '../../../functions/math/verifySolutions.js';
+
+function getVerification(problemText, answerText) {
+  const problem = parseProblem(problemText);
+  const solutions = problem && parseSolutions(answerText, problem);
+  return solutions ? verifySolutions(problem, solutions) : 'unchecked';
+}
+
+test.each([
+  ['2*x + 3 = 7', 'x = 2'],
+  ['x² − 5x + 6 = 0', 'x = 2 or x = 3'],
+  ['x(x + 1) = 6', 'x = -3, x = 2'],
+  ['(x - 1)^2 = 0', 'x = 1'],
+  ['x^2 = 2', 'x = sqrt(2) or x = -√2'],
+  ['x^2 - x - 1 = 0', 'x = (1 + sqrt(5))/2; x = (1 - sqrt(5))/2'],
+  ['1/x = 2', 'x = 0.5'],
+  ['2^x = 8', 'x = 3'],
+  ['2^x = 5', 'x = ln(5)/ln(2)'],
+  ['sqrt(x + 2) = x', 'x = 2'],
+  ['x + y = 5; x - y = 1', 'y = 2, x = 3'],
+  ['x*y = 6\nx + y = 5', 'x = 2, y = 3 or x = 3, y = 2'],
+  ['0.1 + 0.2', '0.3'],
+  ['1/3 + 1/6 = ?', '1/2'],
+  ['12 ÷ 4 × 3 =', '9'],
+  ['-2^2', '-4'],
+  ['2π', '2*pi'],
+])('confirms %j with the answer "%s"', (problem, answer) => {
+  expect(getVerification(problem, answer)).toBe('checked');
+});
+
+test.each([
+  ['2*x + 3 = 7', 'x = 3'],
+  ['x^2 - 5*x + 6 = 0', 'x = 2 or x = 4'],
+  ['x + y = 5; x - y = 1', 'x = 4, y = 1'],
+  ['sqrt(x + 2) = x', 'x = 2 or x = -1'],
+  ['(x^2 - 1)/(x - 1) = 2', 'x = 1'],
+  ['x^2 = 2', 'x = 1.45'],
+  ['x + 10^20 = 10^20 + 1', 'x = 2'],
+  ['x = 0.0000000000001', 'x = 0'],
+  ['1234567 * 7654321', '9449772114008'],
+  ['2 + 3*4', '20'],
+])('refutes %j with the answer "%s"', (problem, answer) => {
+  expect(getVerification(problem, answer)).toBe('failed');
+});
+
+test.each([
+  ['a rounded root', 'x^2 = 2', 'x = 1.41 or x = -1.41'],
+  ['a rounded quotient', '2/3', '0.667'],
+  ['a missing root', 'x^2 - 5*x + 6 = 0', 'x = 2'],
+  ['a missing root at zero', 'x^2 = x', 'x = 1'],
+  ['one value for an identity', '2*x = x + x', 'x = 1'],
+  ['an underdetermined system', 'x + y = 5', 'x = 2, y = 3'],
+  ['a missing variable', 'x + y = 5; x - y = 1', 'x = 3'],
+  ['another variable', '2*x = 4', 'y = 2'],
+  ['an answer that repeats the variable', '2*x = 4', 'x = x'],
+  ['a complex root', 'x^2 = -1', 'x = i or x = -i'],
+  ['an inequality', '2*x > 4', 'x = 3'],
+  ['an ambiguous angle unit', 'sin(30)', '0.5'],
+  ['a decimal comma', '2*x = 5', 'x = 2,5'],
+  ['a word problem', 'Ann has 2 apples and buys 3', '5'],
+  ['a literal beyond double precision', '9007199254740993 - 9007199254740992', '0'],
+  ['a value that only approaches zero', 'exp(x) = 0', 'x = -900'],
+  ['a power tower', '9^9^9^9', '1'],
+  ['zero to the power of zero', '0^0', '1'],
+])('gives no verdict for %s', (_name, problem, answer) => {
+  expect(getVerification(problem, answer)).toBe('unchecked');
+});
+
+test.each([
+  'sum(1:1e9)',
+  'zeros(1e9, 1e9)',
+  'ones(99999)',
+  '99999999!',
+  'factorial(99999999)',
+  'import({}, {override: true})',
+  'evaluate("1")',
+  'f(x) = f(x)',
+  'sqrt.constructor',
+  'constructor(1)',
+  '[1, 2][1]',
+  'true ? 1 : 2',
+  '1 to cm',
+  'Infinity',
+  '1e999',
+])('rejects the hostile expression %j before evaluating it', (text) => {
+  expect(parseExpression(text)).toBeNull();
+});
+
+test('rejects 240 nested parentheses', () => {
+  expect(parseExpression(`${'('.repeat(240)}1${')'.repeat(240)}`)).toBeNull();
+});
+
+test('confirms a linear equation exactly when the answer is its root', () => {
+  const integer = fc.integer({ min: -999, max: 999 });
+  const property = fc.property(
+    integer.filter(Boolean),
+    integer,
+    integer,
+    fc.integer({ min: -1, max: 1 }),
+    (a, b, root, error) => {
+      const verification = getVerification(
+        `${a}*x + ${b} = ${a * root + b}`,
+        `x = ${root + error}`,
+      );
+      expect(verification).toBe(error === 0 ? 'checked' : 'failed');
+    },
+  );
+
+  fc.assert(property, { seed: 1 });
+});
+
+test('never throws for a sequence of math tokens', () => {
+  const tokens = [...'xye012.+-*/^()=;, ', 'pi', 'sqrt', 'ln(', 'exp(', 'abs(', '999', ' or '];
+  const text = fc
+    .array(fc.constantFrom(...tokens), { maxLength: 7 })
+    .map((parts) => parts.join(''));
+  const property = fc.property(text, text, (left, value) => {
+    expect(['checked', 'failed', 'unchecked']).toContain(
+      getVerification(`${left} = x`, `x = ${value}`),
+    );
+  });
+
+  fc.assert(property, { seed: 1, numRuns: 5000 });
+});
