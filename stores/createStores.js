@@ -10,6 +10,7 @@ import { createPaletteStore } from './palettes/createPaletteStore.js';
 import { createPurchaseStore } from './purchases/createPurchaseStore.js';
 import { createScanStore } from './scans/createScanStore.js';
 import { createSettingsStore } from './settings/createSettingsStore.js';
+import { createTextExtraction } from './textExtraction/createTextExtraction.js';
 
 /**
  * A store may have four lifecycle methods: `load` reads what the first screen needs and never waits
@@ -51,7 +52,7 @@ export function createStores(services) {
   }
 
   const deletion = createDeletionStore({ ...core, backup, resetStores });
-  const allStores = [...Object.values(dataStores), deletion];
+  const allStores = [...Object.values(dataStores), deletion, createTextExtraction(core)];
 
   async function startStore(store) {
     try {

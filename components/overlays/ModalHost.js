@@ -1,32 +1,23 @@
-import { useEffect } from 'react';
-import { BackHandler, Platform } from 'react-native';
 import { useStore } from 'zustand';
 import { useOverlayStore } from '../../contexts/OverlayContext';
+import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { ActionSheet } from './ActionSheet';
 import { ConfirmDialog } from './ConfirmDialog';
+import { ProgressDialog } from './ProgressDialog';
 import { PromptDialog } from './PromptDialog';
 
 const MODAL_COMPONENTS = {
   confirm: ConfirmDialog,
   prompt: PromptDialog,
   options: ActionSheet,
+  progress: ProgressDialog,
   custom: ({ render, onClose }) => render(onClose),
 };
 
 /** Not a native Modal: iOS cannot present a share sheet or a picker while one is closing. */
 export function ModalHost() {
   const modal = useStore(useOverlayStore(), (state) => state.modal);
-
-  useEffect(() => {
-    if (!modal || Platform.OS !== 'android') {
-      return undefined;
-    }
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      modal.close();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [modal]);
+  useAndroidBack(modal?.close);
 
   if (!modal) {
     return null;

@@ -1,4 +1,5 @@
 import { MODES } from '../../constants/modes.js';
+import { getExtractedText } from '../scans/getExtractedText.js';
 import { barcodeResult } from './barcode.js';
 import { colorResult } from './color.js';
 import { documentResult } from './document.js';
@@ -34,8 +35,10 @@ export function getScanSubtitle(scan, t) {
     : t(`modes.${scan.mode}.name`);
 }
 
+/** The result's text, and the text that the Text tool extracted from this scan's images. */
 export function getScanSearchText(scan) {
-  return hasScanContent(scan) ? DESCRIBERS[scan.mode].getSearchText(scan) : '';
+  const resultText = hasScanContent(scan) ? DESCRIBERS[scan.mode].getSearchText(scan) : '';
+  return scan.extractedTexts ? `${resultText}\n${getExtractedText(scan)}` : resultText;
 }
 
 /** Empty for a scan that has no text to copy or share. */

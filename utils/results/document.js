@@ -1,4 +1,5 @@
 import { getEditablePages } from '../document/documentRecord.js';
+import { getExtractedText } from '../scans/getExtractedText.js';
 
 function getSubtitle(scan, t) {
   return scan.pages
@@ -8,7 +9,7 @@ function getSubtitle(scan, t) {
 
 export const documentResult = {
   getSubtitle,
-  // A document's only text is `extractedText`, which search reads for every mode.
+  // A document's only text is the extracted one, which search reads for every mode.
   getSearchText: () => '',
-  getShareText: (scan) => scan.extractedText ?? '',
+  getShareText: getExtractedText,
 };

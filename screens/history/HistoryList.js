@@ -1,0 +1,49 @@
+import { useIsFocused } from 'expo-router';
+import { FlatList, StyleSheet } from 'react-native';
+import { SPACING } from '../../constants/tokens';
+import { getDayStart } from '../../utils/formatDates';
+import { HistoryRow } from './HistoryRow';
+
+const getScanId = (scan) => scan.id;
+
+function isSameDay(scan, otherScan) {
+  return (
+    otherScan !== undefined && getDayStart(scan.createdAt) === getDayStart(otherScan.createdAt)
+  );
+}
+
+export function HistoryList({ scans, words, selection, emptyState }) {
+  const isFocused = useIsFocused();
+
+  function renderRow({ item: scan, index }) {
+    return (
+      <HistoryRow
+        scan={scan}
+        words={words}
+        isFirstOfDay={!isSameDay(scan, scans[index - 1])}
+        isLastOfDay={!isSameDay(scan, scans[index + 1])}
+        isSelected={selection.selectedIds?.has(scan.id)}
+        onToggle={selection.toggleScan}
+        refreshKey={isFocused}
+      />
+    );
+  }
+
+  return (
+    <FlatList
+      data={scans}
+      keyExtractor={getScanId}
+      renderItem={renderRow}
+      ListEmptyComponent={emptyState}
+      initialNumToRender={12}
+      windowSize={7}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, paddingHorizontal: SPACING.screen, paddingBottom: SPACING.screen },
+});
