@@ -1,8 +1,8 @@
-import { createHmac } from 'node:crypto';
 import { FieldValue } from 'firebase-admin/firestore';
 import { ServerError } from '../callable/ServerError.js';
 import { getDatabase } from '../firebaseAdmin.js';
 import { ErrorCode } from '../shared/errorCodes.js';
+import { computeKeyedHash } from './computeKeyedHash.js';
 
 function getWindowIndex(services, windowMs) {
   return Math.floor(services.clock.now() / windowMs);
@@ -10,7 +10,7 @@ function getWindowIndex(services, windowMs) {
 
 /** The counter of the current window. Its id holds only a keyed hash of `subject`. */
 export function getRateLimitReference(services, { scope, subject, windowMs }) {
-  const subjectHash = createHmac('sha256', services.getHashKey()).update(subject).digest('hex');
+  const subjectHash = computeKeyedHash(services, subject);
   const windowIndex = getWindowIndex(services, windowMs);
   return getDatabase().doc(`rateLimits/${scope}-${windowIndex}-${subjectHash}`);
 }
@@ -21,10 +21,11 @@ export function getRateLimitReference(services, { scope, subject, windowMs }) {
  */
 export async function consumeRateLimit(services, { scope, subject, windowMs, maxCount }) {
   const reference = getRateLimitReference(services, { scope, subject, windowMs });
+  const subjectHash = computeKeyedHash(services, subject);
   const expiresAt = new Date((getWindowIndex(services, windowMs) + 1) * windowMs);
 
   // Incrementing before reading needs no lock and never admits more than maxCount.
-  await reference.set({ count: FieldValue.increment(1), expiresAt }, { merge: true });
+  await reference.set({ count: FieldValue.increment(1), subjectHash, expiresAt }, { merge: true });
   const snapshot = await reference.get();
   if (snapshot.get('count') > maxCount) {
     throw new ServerError(ErrorCode.RATE_LIMITED, `scope=${scope} exceeds maxCount=${maxCount}`);

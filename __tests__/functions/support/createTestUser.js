@@ -1,16 +1,7 @@
-import { getPorts, LOOPBACK_HOST } from '../../../dev/backend/ports.js';
+import { postAuthRequest } from './postAuthRequest.js';
 
 /** Signs up on the Auth emulator: anonymously, or with `credentials` of `{ email, password }`. */
 export async function createTestUser(credentials = {}) {
-  const origin = `http://${LOOPBACK_HOST}:${getPorts().auth}`;
-  const response = await fetch(
-    `${origin}/identitytoolkit.googleapis.com/v1/accounts:signUp?key=test`,
-    {
-      method: 'POST',
-      headers: { 'Content-Type': 'application/json' },
-      body: JSON.stringify({ ...credentials, returnSecureToken: true }),
-    },
-  );
-  const { localId, idToken } = await response.json();
+  const { localId, idToken } = await postAuthRequest('signUp', credentials);
   return { uid: localId, idToken };
 }
