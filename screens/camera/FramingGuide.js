@@ -3,7 +3,7 @@ import { RADII } from '../../constants/tokens';
 import { useTheme } from '../../contexts/ThemeContext';
 
 const CORNER_SIZE = 36;
-const STROKE_WIDTH = 3;
+export const STROKE_WIDTH = 3;
 const CORNER_STYLES = [
   { top: 0, left: 0, transform: [{ rotate: '0deg' }] },
   { top: 0, right: 0, transform: [{ rotate: '90deg' }] },

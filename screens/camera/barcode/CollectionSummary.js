@@ -26,10 +26,7 @@ function SummaryButton({ scan, summary }) {
     <Touchable
       aria-label={t('barcode.collection.review', { summary })}
       onPress={() => router.navigate('/collected-codes')}
-      style={[
-        styles.button,
-        { backgroundColor: colors.cameraControl, borderColor: colors.cameraHairline },
-      ]}
+      style={[styles.button, { backgroundColor: colors.card, borderColor: colors.cameraHairline }]}
     >
       <IconTile icon={describeBarcode(scan.result).icon} size={40} />
       <View aria-live="polite" style={styles.texts}>
