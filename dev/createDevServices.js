@@ -3,6 +3,7 @@ import { PROJECT_ID } from './backend/ports.js';
 import { devSettings } from './controlPanel/devSettings';
 import { consoleCrashReporter } from './fakes/consoleCrashReporter';
 import { createFakeBilling } from './fakes/createFakeBilling';
+import { createFakeMediaStorage } from './fakes/createFakeMediaStorage';
 import { FakeAdBanner } from './fakes/FakeAdBanner';
 import { installOfflineFetch } from './fakes/installOfflineFetch';
 import { withCameraError } from './fakes/withCameraError';
@@ -34,6 +35,6 @@ export function createDevServices({ deviceServices, persistence, connection }) {
     crashReporter: consoleCrashReporter,
     billing: createFakeBilling({ devSettings, devServerUrl: devServer.url, keyValueStorage }),
     AdBanner: FakeAdBanner,
-    mediaStorage: null,
+    mediaStorage: createFakeMediaStorage({ devSettings, files }),
   };
 }

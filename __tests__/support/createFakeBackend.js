@@ -2,6 +2,7 @@ import { ErrorCode } from '../../functions/shared/errorCodes.js';
 import { AppError } from '../../utils/AppError.js';
 import { createAnalysisResult } from './analysisResults.js';
 import { createFakeAuth } from './createFakeAuth.js';
+import { createFakeBackupRecords } from './createFakeBackupRecords.js';
 import { createFakeQuota } from './createFakeQuota.js';
 
 export const PREMIUM_DURATION_MS = 30 * 24 * 60 * 60 * 1000;
@@ -12,7 +13,11 @@ export const PREMIUM_DURATION_MS = 30 * 24 * 60 * 60 * 1000;
  * `server.runModel(data)` is a `jest.fn` that runs after the count is reserved, so a test can make
  * it reject (which refunds) or leave it pending.
  */
-export function createFakeBackend({ clock = Date, connectivity = { isOnline: () => true } } = {}) {
+export function createFakeBackend({
+  clock = Date,
+  connectivity = { isOnline: () => true },
+  backupRecordsByPath,
+} = {}) {
   function assertOnline() {
     if (!connectivity.isOnline()) {
       throw new AppError(ErrorCode.NETWORK_UNAVAILABLE, 'The fake backend is unreachable');
@@ -50,6 +55,7 @@ export function createFakeBackend({ clock = Date, connectivity = { isOnline: () 
 
   return {
     ...auth.methods,
+    ...createFakeBackupRecords({ createCallable, quota, recordsByPath: backupRecordsByPath }),
     analyze: createMeteredCallable(),
     translate: createMeteredCallable(),
     decodeVin: createMeteredCallable(),

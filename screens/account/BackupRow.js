@@ -2,31 +2,37 @@ import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../../components/Badge';
 import { ListRow } from '../../components/ListRow';
-import { useAccount } from '../../hooks/useAccount';
+import { useBackupStatus } from '../../hooks/useBackupStatus';
+
+const PREMIUM_BADGE = { tone: 'accent', labelKey: 'account.premium' };
+const BADGES_BY_STATUS = {
+  signedOut: PREMIUM_BADGE,
+  unknownPlan: PREMIUM_BADGE,
+  freePlan: PREMIUM_BADGE,
+  uploading: { tone: 'accent', labelKey: 'backup.row.uploading' },
+  offline: { tone: 'warning', labelKey: 'backup.row.offline' },
+  failed: { tone: 'error', labelKey: 'backup.row.failed' },
+};
+const VALUE_KEYS_BY_STATUS = {
+  unavailable: 'backup.row.unavailable',
+  turnedOff: 'account.backupOff',
+};
 
 export function BackupRow() {
   const { t } = useTranslation();
   const router = useRouter();
-  const { account, isPremium } = useAccount();
-  const rowProps = {
-    icon: 'cloud-upload-outline',
-    title: t('account.backup'),
-    onPress: () => router.navigate('/backup'),
-  };
+  const status = useBackupStatus();
+  const badge = BADGES_BY_STATUS[status];
+  const statusProps = badge
+    ? { trailing: <Badge tone={badge.tone} label={t(badge.labelKey)} />, trailingIcon: null }
+    : { value: t(VALUE_KEYS_BY_STATUS[status] ?? 'account.backupOn') };
 
-  if (!isPremium) {
-    return (
-      <ListRow
-        {...rowProps}
-        trailing={<Badge tone="accent" label={t('account.premium')} />}
-        trailingIcon={null}
-      />
-    );
-  }
   return (
     <ListRow
-      {...rowProps}
-      value={t(account.backupEnabled ? 'account.backupOn' : 'account.backupOff')}
+      icon="cloud-upload-outline"
+      title={t('account.backup')}
+      onPress={() => router.navigate('/backup')}
+      {...statusProps}
     />
   );
 }

@@ -22,6 +22,12 @@ const ERROR_CODES_BY_FIREBASE_CODE = {
   'functions/unauthenticated': ErrorCode.UNAUTHENTICATED,
   // A 429 without `details.errorCode` comes from the infrastructure, not from the daily quota.
   'functions/resource-exhausted': ErrorCode.RATE_LIMITED,
+  // Firestore's codes have no prefix. The rules deny the app's own writes only without Premium.
+  'permission-denied': ErrorCode.PREMIUM_REQUIRED,
+  unauthenticated: ErrorCode.UNAUTHENTICATED,
+  unavailable: ErrorCode.NETWORK_UNAVAILABLE,
+  // firestore/lite reports a failed fetch with this code.
+  unknown: ErrorCode.NETWORK_UNAVAILABLE,
 };
 
 /** The SDK reports a transport failure as `functions/internal` with HTTP status 0 in the message. */
@@ -38,7 +44,7 @@ function findErrorCode(error) {
   );
 }
 
-/** Converts an Auth or Functions SDK error to an AppError. Returns any other error unchanged. */
+/** Converts a Firebase SDK error to an AppError. Returns any other error unchanged. */
 export function convertFirebaseError(error) {
   if (error.name !== 'FirebaseError') {
     return error;

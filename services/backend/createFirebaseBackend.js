@@ -6,6 +6,7 @@ import {
 } from 'firebase/auth';
 
 import { throwConvertedError } from './convertFirebaseError.js';
+import { createBackupRecords } from './createBackupRecords.js';
 import { createCallables } from './createCallables.js';
 import { createFirebaseClient } from './createFirebaseClient.js';
 import { createIdentities } from './createIdentities.js';
@@ -37,6 +38,7 @@ export function createFirebaseBackend({ firebaseConfig, persistence, emulator })
 
   return {
     ...createCallables({ identities, anonymousClient }),
+    ...createBackupRecords(identities),
     getUser: identities.getUser,
     subscribeToUser: identities.subscribeToUser,
     signOutUser: identities.signOutUser,

@@ -1,0 +1,32 @@
+import { signInAsNewUser } from './account.js';
+import { openApp } from './device.js';
+import { pressButton } from './signIn.js';
+
+/** Launches the app as a new Premium user and analyzes one food photo. Returns the login. */
+export async function createPremiumUserWithScan(page, devServer) {
+  await openApp(page, '/');
+  const login = await signInAsNewUser(page, devServer, { plan: 'premium' });
+  await pressButton(page, 'Food');
+  await pressButton(page, 'Take photo');
+  await page.getByRole('heading', { name: 'Ingredients' }).waitFor();
+  return login;
+}
+
+export function pressBackupToggle(page) {
+  return page.getByRole('switch', { name: 'Back up automatically' }).click();
+}
+
+export function pressRestore(page) {
+  return page.getByRole('button', { name: 'Restore from backup' }).click();
+}
+
+/** Leaves only the session and the fake media storage, as on a new phone, and opens Backup. */
+export async function openBackupOnEmptyApp(page) {
+  await page.evaluate(async () => {
+    const { files, keyValueStorage } = window.kenletDev.services;
+    const keys = await keyValueStorage.getAllKeys();
+    await keyValueStorage.multiRemove(keys.filter((key) => /^(scan|palette|backup):/.test(key)));
+    await files.removePath('scans');
+  });
+  await openApp(page, '/backup');
+}

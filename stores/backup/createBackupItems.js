@@ -1,0 +1,55 @@
+import { isScanRecord } from '../../utils/scans/scanRecord.js';
+import { isPaletteRecord } from '../palettes/createPaletteStore.js';
+
+const PALETTE_PREFIX = 'palette-';
+
+export function getPaletteRecordId(paletteId) {
+  return PALETTE_PREFIX + paletteId;
+}
+
+export function isPaletteRecordId(recordId) {
+  return recordId.startsWith(PALETTE_PREFIX);
+}
+
+/** Scans and palettes behind one interface, addressed by the id of their backup record. */
+export function createBackupItems({ scans, palettes }) {
+  function listItems() {
+    return [
+      ...scans.getState().scans.map((scan) => [scan.id, scan]),
+      ...palettes.getState().palettes.map((palette) => [getPaletteRecordId(palette.id), palette]),
+    ];
+  }
+
+  function getItem(recordId) {
+    return isPaletteRecordId(recordId)
+      ? palettes.getPalette(recordId.slice(PALETTE_PREFIX.length))
+      : scans.getScan(recordId);
+  }
+
+  /** The record id of an item with `itemId` that is of the same kind as `recordId`. */
+  function getSiblingRecordId(recordId, itemId) {
+    return isPaletteRecordId(recordId) ? getPaletteRecordId(itemId) : itemId;
+  }
+
+  function isValidItem(recordId, value) {
+    const isValid = isPaletteRecordId(recordId) ? isPaletteRecord : isScanRecord;
+    return isValid(value) && getSiblingRecordId(recordId, value.id) === recordId;
+  }
+
+  /** Resolves to null when an existing item is kept. Only a scan stores `syncFields`. */
+  function importItem(recordId, item, { syncFields, shouldReplace }) {
+    return isPaletteRecordId(recordId)
+      ? palettes.importPalette(item, shouldReplace)
+      : scans.importScan({ ...item, ...syncFields }, shouldReplace);
+  }
+
+  /** Saves `getSyncFields(scan)` without counting it as an edit. Does nothing for a palette. */
+  async function updateSyncFields(recordId, getSyncFields) {
+    await scans.updateScan(recordId, (scan) => ({
+      updatedAt: scan.updatedAt,
+      ...getSyncFields(scan),
+    }));
+  }
+
+  return { listItems, getItem, getSiblingRecordId, isValidItem, importItem, updateSyncFields };
+}
