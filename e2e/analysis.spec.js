@@ -24,6 +24,10 @@ function createPage() {
   );
 }
 
+function isAnalyzeCall(request) {
+  return request.url().endsWith('/analyze') && request.method() === 'POST';
+}
+
 async function importPage(page, image) {
   await page.getByRole('button', { name: 'Text' }).click();
   await importImages(page, [
@@ -56,9 +60,7 @@ test('field report 21: a sideways photo is uploaded upright and without EXIF dat
   page,
 }) => {
   const sidewaysPage = createPage().rotate(-90).withMetadata({ orientation: ROTATE_90_CLOCKWISE });
-  const analyzeRequest = page.waitForRequest(
-    (request) => request.url().endsWith('/analyze') && request.method() === 'POST',
-  );
+  const analyzeRequest = page.waitForRequest(isAnalyzeCall);
 
   await importPage(page, sidewaysPage);
 
@@ -78,9 +80,11 @@ test('acceptance check 6: a server error fails the scan with Retry and leaves us
 }) => {
   await setUsedToday(page, devServer, 3);
   await setDevSettings(page, { modelBehavior: 'error' });
+  const analyzeResponse = page.waitForResponse((response) => isAnalyzeCall(response.request()));
 
   await takeFoodPhoto(page);
 
+  expect((await analyzeResponse).status()).toBeGreaterThanOrEqual(500);
   await expect(page.getByText("That didn't work")).toBeVisible();
   await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
   expect(await getServerAccount(page)).toMatchObject({ usedToday: 3 });

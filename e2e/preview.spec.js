@@ -110,3 +110,12 @@ test('the control panel uses up the quota', async ({ page }) => {
 
   await expect.poll(() => getServerAccount(page)).toMatchObject({ usedToday: 10 });
 });
+
+test('the gallery returns the sample that the control panel names', async ({ page }) => {
+  await setDevSettings(page, { gallerySampleName: 'food' });
+  await page.getByRole('button', { name: 'Food' }).click();
+
+  await page.getByRole('button', { name: 'Choose a photo' }).click();
+
+  await expect(page.getByRole('heading', { name: 'Ingredients' })).toBeVisible();
+});
