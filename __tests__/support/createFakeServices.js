@@ -55,6 +55,7 @@ export function createFakeServices(overrides = {}) {
   const connectivity = createFakeConnectivity();
   const files = overrides.files ?? createFakeFiles();
   const foreground = createEmitter();
+  const background = createEmitter();
 
   return {
     ...createFakeCamera(files),
@@ -64,7 +65,12 @@ export function createFakeServices(overrides = {}) {
     createId: randomUUID,
     getDeviceLanguages: () => ['en'],
     keyValueStorage: createFakeKeyValueStorage(),
-    appState: { subscribeToForeground: foreground.subscribe, enterForeground: foreground.emit },
+    appState: {
+      subscribeToForeground: foreground.subscribe,
+      enterForeground: foreground.emit,
+      subscribeToBackground: background.subscribe,
+      enterBackground: background.emit,
+    },
     images: createFakeImages(files),
     imagePicker: { pickImages: jest.fn(async () => []), getPendingImages: jest.fn(async () => []) },
     filePicker: { pickFile: jest.fn(async () => null) },

@@ -33,6 +33,7 @@ import { useCaptureActions } from './useCaptureActions';
 export function CaptureControls({
   hint,
   shutterLabel,
+  shutterIcon,
   onPhoto,
   onShutter,
   onImport,
@@ -119,6 +120,7 @@ export function CaptureControls({
           {hasShutter && (
             <Shutter
               label={shutterLabel}
+              icon={shutterIcon}
               isBusy={isBusy}
               disabled={!isReady}
               onPress={limitMessage ? showLimit : pressShutter}

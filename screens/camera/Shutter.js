@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { Icon } from '../../components/Icon';
 import { Spinner } from '../../components/Spinner';
 import { Touchable } from '../../components/Touchable';
 import { RADII } from '../../constants/tokens';
@@ -7,7 +8,7 @@ import { useTheme } from '../../contexts/ThemeContext';
 
 export const SHUTTER_SIZE = 76;
 
-export function Shutter({ label, isBusy, ...touchableProps }) {
+export function Shutter({ label, icon, isBusy, ...touchableProps }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   return (
@@ -19,6 +20,7 @@ export function Shutter({ label, isBusy, ...touchableProps }) {
     >
       <View style={[styles.disc, { backgroundColor: colors.onFill }]}>
         {isBusy && <Spinner color="ink" />}
+        {icon && !isBusy && <Icon name={icon} size={32} color="ink" />}
       </View>
     </Touchable>
   );

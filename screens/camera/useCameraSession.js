@@ -10,11 +10,12 @@ export function useCameraSession(mode) {
   const isFocused = useIsFocused();
   const [status, setStatus] = useState('starting');
   const [isLightOn, setIsLightOn] = useState(false);
+  const [isSuspended, setIsSuspended] = useState(false);
   const [barcodeListeners] = useState(() => new Set());
   const cameraRef = useRef(null);
 
   const hasError = status === 'error';
-  const isMounted = permission === 'granted' && isFocused && !hasError;
+  const isMounted = permission === 'granted' && isFocused && !isSuspended && !hasError;
   if (!isMounted && status === 'ready') {
     setStatus('starting');
   }
@@ -26,6 +27,11 @@ export function useCameraSession(mode) {
       subscribeToBarcodes(listener) {
         barcodeListeners.add(listener);
         return () => barcodeListeners.delete(listener);
+      },
+      /** Unmounts the Camera until the returned function is called. */
+      suspendCamera() {
+        setIsSuspended(true);
+        return () => setIsSuspended(false);
       },
       toggleLight: () => setIsLightOn((wasOn) => !wasOn),
       restartCamera: () => setStatus('starting'),
