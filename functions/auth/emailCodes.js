@@ -1,6 +1,7 @@
-import { createHmac, randomInt, timingSafeEqual } from 'node:crypto';
+import { randomInt, timingSafeEqual } from 'node:crypto';
 import { ServerError } from '../callable/ServerError.js';
 import { getDatabase } from '../firebaseAdmin.js';
+import { computeKeyedHash } from '../rateLimits/computeKeyedHash.js';
 import { ErrorCode } from '../shared/errorCodes.js';
 import { EMAIL_CODE_DIGIT_COUNT, EMAIL_CODE_LIFETIME_MINUTES } from '../shared/limits.js';
 import { runSerially } from '../users/runSerially.js';
@@ -8,17 +9,12 @@ import { runSerially } from '../users/runSerially.js';
 const MAX_ATTEMPT_COUNT = 5;
 const LIFETIME_MS = EMAIL_CODE_LIFETIME_MINUTES * 60 * 1000;
 
-/** Keyed, because a plain hash of six digits is reversed by trying them all. */
-function computeHash(services, text) {
-  return createHmac('sha256', services.getHashKey()).update(text).digest('hex');
-}
-
 function computeCodeHash(services, email, code) {
-  return computeHash(services, `${email}:${code}`);
+  return computeKeyedHash(services, `${email}:${code}`);
 }
 
 export function getEmailCodeReference(services, email) {
-  return getDatabase().collection('emailCodes').doc(computeHash(services, email));
+  return getDatabase().collection('emailCodes').doc(computeKeyedHash(services, email));
 }
 
 /** Returns a new code, which replaces the earlier code of `email`. */

@@ -14,30 +14,22 @@ export const issueEmailCodeSchema = z.object({
   lang: z.string().max(MAX_LANGUAGE_TAG_CHARACTERS),
 });
 
-/** The rate limits that count the codes of one user and of one address. */
-export function listEmailCodeLimits({ uid, email }) {
-  const userLimit = { scope: 'codesPerUser', subject: uid, windowMs: HOUR_MS, maxCount: 10 };
-  if (!email) {
-    return [userLimit];
-  }
+/** In this order, a caller past its own limits does not use up those of the address. */
+function listRateLimits({ services, caller, data: { email }, ipAddress }) {
+  const maxCountPerIp = services.getMaxEmailCodesPerIpPerHour();
   return [
-    userLimit,
+    { scope: 'codesPerIp', subject: ipAddress, windowMs: HOUR_MS, maxCount: maxCountPerIp },
+    { scope: 'codesPerUser', subject: caller.uid, windowMs: HOUR_MS, maxCount: 10 },
     { scope: 'hourlyCodesPerAddress', subject: email, windowMs: HOUR_MS, maxCount: 5 },
     { scope: 'dailyCodesPerAddress', subject: email, windowMs: 24 * HOUR_MS, maxCount: 15 },
   ];
 }
 
 /** Never looks the address up, so neither the reply nor its timing shows whether it has an account. */
-export async function issueEmailCode({ services, caller, data, ipAddress }) {
-  const { email, lang } = data;
-  const ipLimit = {
-    scope: 'codesPerIp',
-    subject: ipAddress,
-    windowMs: HOUR_MS,
-    maxCount: services.getMaxEmailCodesPerIpPerHour(),
-  };
-  // In this order, a caller past its own limits does not use up the address's.
-  for (const limit of [ipLimit, ...listEmailCodeLimits({ uid: caller.uid, email })]) {
+export async function issueEmailCode(call) {
+  const { services } = call;
+  const { email, lang } = call.data;
+  for (const limit of listRateLimits(call)) {
     await consumeRateLimit(services, limit);
   }
 

@@ -1,9 +1,8 @@
 import { getEmailCodeReference } from '../auth/emailCodes.js';
 import { findAuthUser } from '../auth/findAuthUser.js';
-import { listEmailCodeLimits } from '../auth/issueEmailCode.js';
 import { getAdminAuth, getDatabase } from '../firebaseAdmin.js';
 import { createUserPurchasesQuery, isWithdrawn } from '../purchases/purchaseRecord.js';
-import { getRateLimitReference } from '../rateLimits/consumeRateLimit.js';
+import { deleteRateLimits } from '../rateLimits/consumeRateLimit.js';
 import { getUserReference } from '../users/updateUser.js';
 
 async function eraseFiles({ mediaStorage }, uid) {
@@ -31,25 +30,19 @@ function erasePurchases(uid) {
   });
 }
 
-async function eraseEmailCodeRecords(services, { uid, email }) {
-  const references = listEmailCodeLimits({ uid, email }).map((limit) =>
-    getRateLimitReference(services, limit),
-  );
-  if (email) {
-    references.push(getEmailCodeReference(services, email));
-  }
-  await Promise.all(references.map((reference) => reference.delete()));
-}
-
 /** Every step can be repeated. The Auth user goes last, because a repeat needs its address. */
 export async function eraseUser(services, uid) {
   await eraseFiles(services, uid);
   await erasePurchases(uid);
   await getDatabase().recursiveDelete(getUserReference(uid));
+  await deleteRateLimits(services, uid);
 
   const authUser = await findAuthUser({ uid });
+  if (authUser?.email) {
+    await deleteRateLimits(services, authUser.email);
+    await getEmailCodeReference(services, authUser.email).delete();
+  }
   if (authUser) {
-    await eraseEmailCodeRecords(services, authUser);
     await getAdminAuth().deleteUser(uid);
   }
 }

@@ -4,25 +4,19 @@ import { getDatabase } from '../firebaseAdmin.js';
 import { ErrorCode } from '../shared/errorCodes.js';
 import { computeKeyedHash } from './computeKeyedHash.js';
 
-function getWindowIndex(services, windowMs) {
-  return Math.floor(services.clock.now() / windowMs);
-}
-
-/** The counter of the current window. Its id holds only a keyed hash of `subject`. */
-export function getRateLimitReference(services, { scope, subject, windowMs }) {
-  const subjectHash = computeKeyedHash(services, subject);
-  const windowIndex = getWindowIndex(services, windowMs);
-  return getDatabase().doc(`rateLimits/${scope}-${windowIndex}-${subjectHash}`);
+function getRateLimits() {
+  return getDatabase().collection('rateLimits');
 }
 
 /**
- * Counts one event of `subject` (an IP address or an email address) in a fixed window and throws
- * RATE_LIMITED past `maxCount`.
+ * Counts one event of `subject` (an IP address, an email address or a uid) in a fixed window and
+ * throws RATE_LIMITED past `maxCount`. Only a keyed hash of `subject` is stored.
  */
 export async function consumeRateLimit(services, { scope, subject, windowMs, maxCount }) {
-  const reference = getRateLimitReference(services, { scope, subject, windowMs });
   const subjectHash = computeKeyedHash(services, subject);
-  const expiresAt = new Date((getWindowIndex(services, windowMs) + 1) * windowMs);
+  const windowIndex = Math.floor(services.clock.now() / windowMs);
+  const reference = getRateLimits().doc(`${scope}-${windowIndex}-${subjectHash}`);
+  const expiresAt = new Date((windowIndex + 1) * windowMs);
 
   // Incrementing before reading needs no lock and never admits more than maxCount.
   await reference.set({ count: FieldValue.increment(1), subjectHash, expiresAt }, { merge: true });
@@ -30,4 +24,11 @@ export async function consumeRateLimit(services, { scope, subject, windowMs, max
   if (snapshot.get('count') > maxCount) {
     throw new ServerError(ErrorCode.RATE_LIMITED, `scope=${scope} exceeds maxCount=${maxCount}`);
   }
+}
+
+/** Deletes the counters of `subject` in every scope and window. */
+export async function deleteRateLimits(services, subject) {
+  const subjectHash = computeKeyedHash(services, subject);
+  const { docs } = await getRateLimits().where('subjectHash', '==', subjectHash).get();
+  await Promise.all(docs.map((counter) => counter.ref.delete()));
 }

@@ -35,6 +35,7 @@ export function BackupToggle() {
   const indicator = (
     <View aria-hidden inert style={styles.indicator}>
       <Switch
+        aria-hidden
         value={isEnabled}
         trackColor={{ false: colors.paperLine, true: colors.accent }}
         thumbColor={colors.onFill}

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { jest } from '@jest/globals';
-import { getEmailCodeReference } from '../../../functions/auth/emailCodes.js';
 import { findAuthUser } from '../../../functions/auth/findAuthUser.js';
 import { getDeletionRequests } from '../../../functions/deletion/deletionRequests.js';
 import { getAdminAuth } from '../../../functions/firebaseAdmin.js';
+import { computeKeyedHash } from '../../../functions/rateLimits/computeKeyedHash.js';
 import { ErrorCode } from '../../../functions/shared/errorCodes.js';
 import { getUserReference } from '../../../functions/users/updateUser.js';
 import { createDevCoreServices } from '../../../dev/functions/createDevCoreServices.js';
@@ -73,15 +73,15 @@ async function getDeletionState(deletionRequestId) {
 
 /** Searches Auth, all of Firestore and the media storage for anything that identifies `user`. */
 async function findUserRecords({ uid, email, accountToken }) {
-  const emailHash = email && getEmailCodeReference(createDevCoreServices(), email).id;
-  const identifiers = [uid, email, emailHash, accountToken].filter(Boolean);
+  const identifiers = [uid, email, accountToken]
+    .filter(Boolean)
+    .flatMap((identifier) => [identifier, computeKeyedHash(createDevCoreServices(), identifier)]);
   const identifiesUser = (text) => identifiers.some((identifier) => text.includes(identifier));
   const authUser = await findAuthUser({ uid });
 
   return [
     ...(authUser ? [`auth/${uid}`] : []),
-    // An hourly counter holds only a keyed hash and is past its TTL once the job can run.
-    ...(await readAllDocuments()).filter((json) => !json.includes('/hourlyCodesPerAddress-')),
+    ...(await readAllDocuments()),
     ...storedKeys,
   ].filter(identifiesUser);
 }
