@@ -43,7 +43,7 @@ test('a Premium user at the limit sees when it resets', async ({ page, devServer
 
   await captureFoodPhoto(page);
 
-  await expect(page.getByText(/Limit reached, resets at/)).toBeVisible();
+  await expect(page.getByRole('heading', { name: /Limit reached, resets at/ })).toBeVisible();
 });
 
 test('acceptance check 11: a purchase removes the banner and raises the quota to 200', async ({

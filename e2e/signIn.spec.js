@@ -88,7 +88,7 @@ test('shows a refused password on the Account screen', async ({ page, devServer 
 
   await pressButton(page, 'Close');
 
-  await expect(page.getByText("You're not signed in")).toBeVisible();
+  await expect(page.getByText("Sign-in didn't work")).toBeVisible();
 });
 
 test('says so when sign-in is unreachable', async ({ page, devServer }) => {
@@ -126,6 +126,20 @@ test('reports that the password of an unverified address was removed', async ({
   await signInWithCode(page, devServer, { email });
 
   await expect(page.getByText('Your earlier password was removed')).toBeVisible();
+});
+
+test('saves a new password after the earlier one was removed', async ({ page, devServer }) => {
+  const email = createUnusedEmail();
+  await openSignIn(page);
+  await createAccount(page, { email, password: 'an earlier password' });
+  await signOutAndOpenSignIn(page);
+  await signInWithCode(page, devServer, { email });
+  await page.getByRole('textbox', { name: 'New password' }).fill(NEW_PASSWORD);
+
+  await pressButton(page, 'Save password');
+
+  await expect(page.getByText('Password saved')).toBeVisible();
+  expect(await getServerAccount(page)).toMatchObject({ email, isEmailVerified: true });
 });
 
 test("verifies a signed-in user's address", async ({ page, devServer }) => {

@@ -10,3 +10,9 @@ export async function pressButton(name) {
 export function fillField(label, text) {
   fireEvent.changeText(screen.getByLabelText(label), text);
 }
+
+/** Presses a control whose work yields to the event loop between steps, and lets it finish. */
+export async function pressControl(name, role = 'button') {
+  await userEvent.press(screen.getByRole(role, { name }));
+  await advanceTimers(20);
+}

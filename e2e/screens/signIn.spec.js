@@ -28,7 +28,7 @@ test('Sign-in with a password', async ({ page }) => {
   await captureState(page, 'sign-in-create-account');
 
   await pressButton(page, 'Close');
-  await page.getByText("You're not signed in").waitFor();
+  await page.getByText("Sign-in didn't work").waitFor();
   await captureState(page, 'account-sign-in-failed');
 });
 

@@ -44,3 +44,8 @@ test('Upgrade without a store', async ({ page }) => {
   await openApp(page, '/upgrade', { storeBehavior: 'unavailable' });
   await captureWithText(page, 'Store unavailable', 'upgrade-store-unavailable');
 });
+
+test('The ad banner on Home', async ({ page }) => {
+  await openApp(page);
+  await captureWithText(page, 'Sample banner', 'home-ad-banner');
+});

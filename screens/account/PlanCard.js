@@ -40,7 +40,7 @@ export function PlanCard() {
       <View style={styles.identity}>
         <Avatar email={user?.email} />
         <View style={styles.names}>
-          <AppText variant="header" numberOfLines={2}>
+          <AppText variant="header" maxFontSizeMultiplier={1.5}>
             {isSignedIn ? user.email : t('account.signedOut')}
           </AppText>
           {account && (

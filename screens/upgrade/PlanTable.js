@@ -86,7 +86,7 @@ export function PlanTable() {
 
 const styles = StyleSheet.create({
   row: {
-    minHeight: SIZES.button,
+    minHeight: SIZES.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'flex-end',

@@ -6,7 +6,7 @@ import { RADII, SPACING } from '../../constants/tokens';
 import { useTheme } from '../../contexts/ThemeContext';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 
-const EMBLEM_SIZE = 80;
+const EMBLEM_SIZE = 72;
 
 export function PremiumHero({ icon, title, message }) {
   const { colors } = useTheme();
@@ -20,9 +20,9 @@ export function PremiumHero({ icon, title, message }) {
         end={{ x: 1, y: 1 }}
         style={styles.emblem}
       >
-        <Icon name={icon} size={42} color="onFill" />
+        <Icon name={icon} size={38} color="onFill" />
       </LinearGradient>
-      <AppText role="heading" variant="tabTitle" isCentered>
+      <AppText role="heading" variant="tabTitle" isCentered maxFontSizeMultiplier={1.4}>
         {title}
       </AppText>
       <AppText color="secondaryText" isCentered style={styles.message}>
@@ -33,7 +33,7 @@ export function PremiumHero({ icon, title, message }) {
 }
 
 const styles = StyleSheet.create({
-  hero: { alignItems: 'center', gap: SPACING.sm, marginBottom: SPACING.md },
+  hero: { alignItems: 'center', gap: SPACING.sm, marginBottom: SPACING.sm },
   emblem: {
     width: EMBLEM_SIZE,
     height: EMBLEM_SIZE,

@@ -1,14 +1,11 @@
-import { useLocalSearchParams, useRouter } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
-import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
-import { TextButton } from '../../components/TextButton';
-import { SPACING } from '../../constants/tokens';
 import { useServices } from '../../contexts/ServicesContext';
 import { useStores } from '../../contexts/StoresContext';
 import { FREE_DAILY_ANALYSIS_COUNT } from '../../functions/shared/limits';
@@ -20,6 +17,7 @@ import { PlanTable } from './PlanTable';
 import { PremiumHero } from './PremiumHero';
 import { PurchaseButtons } from './PurchaseButtons';
 import { PurchaseNotice } from './PurchaseNotice';
+import { SmallPrint } from './SmallPrint';
 import { usePremiumProduct } from './usePremiumProduct';
 
 function useHeroProps() {
@@ -48,7 +46,6 @@ function useHeroProps() {
 /** `?reason=limit` explains that the daily quota is used up. */
 export function UpgradeScreen() {
   const { t } = useTranslation();
-  const router = useRouter();
   const goBack = useGoBack();
   const { billing } = useServices();
   const { purchases } = useStores();
@@ -59,55 +56,26 @@ export function UpgradeScreen() {
 
   useEffect(() => purchases.dismissOutcome, [purchases]);
 
-  const footer = (
-    <>
-      {isOffered ? (
-        <PurchaseButtons productQuery={productQuery} />
-      ) : (
-        <Button label={t('upgrade.done')} onPress={goBack} />
-      )}
-      <View style={styles.smallPrint}>
-        <AppText variant="caption" color="secondaryText" isCentered style={styles.renewal}>
-          {t(isPremium ? 'upgrade.manage' : 'upgrade.renewal')}
-        </AppText>
-        <View style={styles.links}>
-          <TextButton
-            label={t('account.terms')}
-            color="secondaryText"
-            onPress={() => router.navigate('/terms')}
-          />
-          <TextButton
-            label={t('account.privacy')}
-            color="secondaryText"
-            onPress={() => router.navigate('/privacy')}
-          />
-        </View>
-      </View>
-    </>
+  const footer = isOffered ? (
+    <PurchaseButtons productQuery={productQuery} />
+  ) : (
+    <Button label={t('upgrade.done')} onPress={goBack} />
   );
 
   return (
-    <Screen header={<ScreenHeader backStyle="close" />} contentStyle={styles.content}>
+    <Screen
+      header={<ScreenHeader backStyle="close" />}
+      footer={footer}
+      contentStyle={styles.content}
+    >
       <PremiumHero {...heroProps} />
+      {!isPremium && <PurchaseNotice isStoreUnreachable={productQuery.isError} />}
       <PlanTable />
-      <View style={styles.footer}>
-        {!isPremium && <PurchaseNotice isStoreUnreachable={productQuery.isError} />}
-        {footer}
-      </View>
+      <SmallPrint text={t(isPremium ? 'upgrade.manage' : 'upgrade.renewal')} />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { paddingTop: 0 },
-  footer: { marginTop: 'auto', gap: SPACING.sm },
-  smallPrint: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'center',
-    columnGap: SPACING.sm,
-  },
-  renewal: { flexShrink: 1 },
-  links: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs },
+  content: { paddingTop: 0, paddingBottom: 0 },
 });

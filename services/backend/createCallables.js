@@ -24,21 +24,22 @@ async function sendRequest(client, name, data) {
 
 /** Returns one method `(data, { uid })` per Cloud Function. With `uid`, it runs only as that user. */
 export function createCallables({ identities, anonymousClient }) {
-  async function callAsUser(uid, name, data) {
-    const client = await identities.getAuthorizedClient(uid);
+  async function callAsUser(uid, name, data, { shouldRefreshToken = false } = {}) {
+    const client = await identities.getAuthorizedClient(uid, { shouldRefreshToken });
     try {
       return await sendRequest(client, name, data);
     } catch (error) {
       if (!isIdentityRejection(error)) {
         throw error;
       }
-      if (error.code === ErrorCode.ACCOUNT_DELETED) {
-        await identities.signOutUser(uid);
-        throw new AppError(ErrorCode.IDENTITY_UNAVAILABLE, 'The user is deleted', { cause: error });
-      }
       // The token may only be stale. A rejected token means that the function did no work.
-      await identities.getAuthorizedClient(uid, { shouldRefreshToken: true });
-      return sendRequest(client, name, data);
+      if (error.code === ErrorCode.UNAUTHENTICATED && !shouldRefreshToken) {
+        return callAsUser(uid, name, data, { shouldRefreshToken: true });
+      }
+      await identities.signOutUser(uid);
+      throw new AppError(ErrorCode.IDENTITY_UNAVAILABLE, `name=${name} rejected the user`, {
+        cause: error,
+      });
     }
   }
 

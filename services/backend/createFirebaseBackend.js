@@ -61,7 +61,10 @@ export function createFirebaseBackend({ firebaseConfig, persistence, emulator })
 
     async setPassword(password, { uid }) {
       const { auth } = await identities.getAuthorizedClient(uid);
-      await updatePassword(auth.currentUser, password).catch(throwConvertedError);
+      const user = auth.currentUser;
+      await updatePassword(user, password).catch(throwConvertedError);
+      // A password change revokes every earlier session, this one included.
+      await signInWithEmailAndPassword(auth, user.email, password).catch(throwConvertedError);
     },
   };
 }

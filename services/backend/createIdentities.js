@@ -70,7 +70,7 @@ export function createIdentities({ accountClient, anonymousClient }) {
 
   /**
    * Returns the client that holds `uid`, with a current ID token. The Functions SDK would otherwise
-   * send the request without one. Only Auth's own rejection of the user removes the identity.
+   * send the request without one. A refresh that fails in transit keeps the identity.
    */
   async function getAuthorizedClient(uid, { shouldRefreshToken = false } = {}) {
     await waitUntilReady();

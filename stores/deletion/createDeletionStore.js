@@ -53,11 +53,18 @@ export function createDeletionStore({ services, account, backup, resetStores }) 
     return reply.deletionState;
   }
 
+  /** Best effort: the server erases whatever remains under the user's prefix. */
+  async function removeCloudFiles(uid) {
+    // `backup` acts as the active user, who can have changed before a request is resumed.
+    if (account.getUser()?.uid === uid) {
+      await rejectAfterTimeout(backup.removeCloudFiles(), CLOUD_REMOVAL_TIMEOUT_MS).catch(
+        reportError,
+      );
+    }
+  }
+
   async function clearDevice(uid) {
-    // Best effort: the server erases whatever remains under the user's prefix.
-    await rejectAfterTimeout(backup.removeCloudFiles(), CLOUD_REMOVAL_TIMEOUT_MS).catch(
-      reportError,
-    );
+    await removeCloudFiles(uid);
     await resetStores();
     await backend.signOutUser(uid);
     const keys = await keyValueStorage.getAllKeys();

@@ -11,6 +11,9 @@ const CREDENTIALS = { email: 'reader@example.com', password: 'correct' };
 // Expo's fetch needs a native module, so the SDK gets Node's own.
 globalThis.fetch = runInThisContext('fetch');
 
+// Auth leaves its request timeout running after a transport failure.
+jest.useFakeTimers();
+
 let firebase;
 let backend;
 
@@ -89,6 +92,17 @@ describe('identity', () => {
     firebase.handleCall.mockReturnValueOnce(createErrorReply(401, 'UNAUTHENTICATED'));
 
     expect(await backend.analyze({})).toEqual({ uid: 'anonymous-1' });
+  });
+
+  test('signs out an account whose fresh token is rejected too', async () => {
+    await backend.signInWithPassword(CREDENTIALS);
+    firebase.handleCall.mockReturnValue(createErrorReply(401, 'UNAUTHENTICATED'));
+
+    await expect(backend.analyze({})).rejects.toMatchObject({
+      code: ErrorCode.IDENTITY_UNAVAILABLE,
+    });
+
+    expect(await backend.getUser()).toMatchObject({ isAnonymous: true });
   });
 
   test('keeps the identity when a token refresh fails', async () => {

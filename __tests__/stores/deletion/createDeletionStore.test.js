@@ -139,6 +139,18 @@ test('clears the phone at the next launch after a lost reply, though the session
   expect(stores.scans.getState().scans).toEqual([]);
 });
 
+test("keeps another account's cloud files when it resumes", async () => {
+  const { stores, backend } = await startApp();
+  const removeCloudFiles = jest.spyOn(stores.backup, 'removeCloudFiles');
+  loseNextReply(backend);
+  await expect(stores.deletion.requestDeletion()).rejects.toThrow();
+  backend.server.signIn({ email: 'other@example.com' });
+
+  await stores.deletion.resumeRequest();
+
+  expect(removeCloudFiles).not.toHaveBeenCalled();
+});
+
 test('sends the same id again after a kill before the server got it', async () => {
   const app = await startApp();
   app.backend.requestDeletion.mockReturnValueOnce(new Promise(() => {}));
