@@ -3,6 +3,7 @@ import { createFixtureRouter } from './createFixtureRouter.js';
 import { getEmulatorEnvironment } from './getEmulatorEnvironment.js';
 import { createFakeModel } from './model/createFakeModel.js';
 import { getPorts, LOOPBACK_HOST } from './ports.js';
+import { restoreSessions } from './restoreSessions.js';
 import { startAccountServers } from './startAccountServers.js';
 import { startDevServer } from './startDevServer.js';
 import { startEmulators } from './startEmulators.js';
@@ -39,6 +40,10 @@ export async function startBackend({
       await startEmulators({ host, ports, dataDirectory, functionsSource, environment }),
     );
     await accountServers.seed();
+    // After the seed, which resets the passwords of the test logins and so revokes their sessions.
+    if (dataDirectory) {
+      await restoreSessions({ ports, dataDirectory });
+    }
   } catch (error) {
     await stop();
     throw error;

@@ -8,6 +8,7 @@ import { createInterface } from 'node:readline';
 import { fileURLToPath } from 'node:url';
 import { createEmulatorConfig } from './createEmulatorConfig.js';
 import { PROJECT_ID } from './ports.js';
+import { getExportDirectory } from './restoreSessions.js';
 
 const ROOT_DIRECTORY = fileURLToPath(new URL('../..', import.meta.url));
 const READY_MESSAGE = 'All emulators ready';
@@ -28,7 +29,7 @@ function getPersistenceArguments(dataDirectory) {
   if (!dataDirectory) {
     return [];
   }
-  const exportDirectory = path.resolve(dataDirectory, 'emulators');
+  const exportDirectory = getExportDirectory(dataDirectory);
   const hasExport = existsSync(path.join(exportDirectory, 'firebase-export-metadata.json'));
   return [
     `--export-on-exit=${exportDirectory}`,

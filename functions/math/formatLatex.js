@@ -22,7 +22,8 @@ function formatNode(node, options) {
 }
 
 export function formatExpressionLatex(tree) {
-  return tree.toTex({ handler: formatNode, parenthesis: 'auto' });
+  // mathjs writes an implicit product with a word space, ~.
+  return tree.toTex({ handler: formatNode, parenthesis: 'auto' }).replaceAll('~', '');
 }
 
 export function formatProblemLatex({ statements }) {

@@ -69,6 +69,12 @@ describe('createMathPayload', () => {
   });
 });
 
+test.each(['2(3)', '(2)(3)', '(2)3'])('does not typeset %s as the number 23', async (problem) => {
+  const payload = await createMathPayload(createMathAnswer({ problem, answer: '6' }));
+
+  expect(payload.problem.svg).not.toBe((await renderLatex('23')).svg);
+});
+
 describe('renderLatex', () => {
   test('returns the size in em', async () => {
     expect(await renderLatex('\\frac{1}{2}')).toMatchObject({

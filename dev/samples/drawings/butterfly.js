@@ -63,8 +63,8 @@ export function drawButterfly() {
     ${defineLinearGradient('petal', ['#f6d3f0', '#b45cc0'])}
     <g filter="url(#blur16)">${repeatShape(40, drawHighlight)}${drawFlower(1010, 300, 0.7)}${drawFlower(170, 380, 0.55)}</g>
     <g filter="url(#blur4)">${drawFlower(210, 1330, 0.85)}${drawFlower(1020, 1400, 0.75)}</g>
-    ${drawFlower(640, 1090, 1.3)}
-    <g transform="translate(600 800) rotate(-8)">
+    ${drawFlower(636, 1070, 1.3)}
+    <g transform="translate(600 815) rotate(-8) scale(0.9)">
       ${drawWings()}<g transform="scale(-1 1)">${drawWings()}</g>
       <g fill="${BLACK}"><ellipse cy="85" rx="17" ry="100"/><ellipse cy="-25" rx="25" ry="55"/><circle cy="-88" r="21"/></g>
       <path d="M-9-92h0M9-92h0M-11-56h0M11-56h0M0-36h0" stroke="#fff8e8" stroke-width="7"/>
