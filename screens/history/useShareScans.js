@@ -23,21 +23,24 @@ export function useShareScans() {
 
   const getText = (scan) => (getPdfFile(scan) ? '' : getScanShareText(scan, t));
 
-  /** A scan that has neither a PDF nor a result is shared as its photo. */
-  function createEntry(scan, index) {
-    const pdfPath = getPdfFile(scan)?.uri;
-    const path = pdfPath ?? (getText(scan) ? undefined : scan.imageUris[0]);
+  /** A scan that has neither a PDF nor a result is shared as its photos. */
+  function createEntries(scan, index) {
     const baseName = `${index + 1} ${scan.title}`;
-    if (path) {
+    const createFileEntry = (path, name) => ({ name, readBytes: () => files.readFile(path) });
+    const pdfFile = getPdfFile(scan);
+    const text = getText(scan);
+    if (pdfFile) {
+      return createFileEntry(pdfFile.uri, createFileName(baseName, 'pdf'));
+    }
+    if (text) {
       return {
-        name: createFileName(baseName, pdfPath ? 'pdf' : 'jpg'),
-        readBytes: () => files.readFile(path),
+        name: createFileName(baseName, 'txt'),
+        readBytes: () => new TextEncoder().encode(text),
       };
     }
-    return {
-      name: createFileName(baseName, 'txt'),
-      readBytes: () => new TextEncoder().encode(getText(scan) || scan.title),
-    };
+    return scan.imageUris.map((path, pageIndex) =>
+      createFileEntry(path, createFileName(`${index + 1}.${pageIndex + 1} ${scan.title}`, 'jpg')),
+    );
   }
 
   async function shareAsZip(scans) {
@@ -46,7 +49,7 @@ export function useShareScans() {
       writeZipFile({
         files,
         fileName,
-        entries: scans.map(createEntry),
+        entries: scans.flatMap(createEntries),
         signal,
         onProgress: onFileProgress,
       }),

@@ -1,5 +1,6 @@
 import { MODES } from '../../constants/modes.js';
 import { getExtractedText } from '../scans/getExtractedText.js';
+import { joinDetails } from '../text/joinText.js';
 import { barcodeResult } from './barcode.js';
 import { colorResult } from './color.js';
 import { documentResult } from './document.js';
@@ -29,10 +30,13 @@ export function hasScanContent(scan) {
   return !MODES[scan.mode].isAi || Boolean(scan.result);
 }
 
+/** The tool's name and the mode's details. A barcode's details already name its type. */
 export function getScanSubtitle(scan, t) {
-  return hasScanContent(scan)
-    ? DESCRIBERS[scan.mode].getSubtitle(scan, t)
-    : t(`modes.${scan.mode}.name`);
+  const toolName = scan.mode !== 'barcode' && t(`modes.${scan.mode}.name`);
+  return joinDetails([
+    toolName,
+    hasScanContent(scan) && DESCRIBERS[scan.mode].getSubtitle(scan, t),
+  ]);
 }
 
 /** The result's text, and the text that the Text tool extracted from this scan's images. */

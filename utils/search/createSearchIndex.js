@@ -3,6 +3,18 @@ import { yieldToEventLoop } from '../yieldToEventLoop.js';
 import { foldText } from './foldText.js';
 
 const SCANS_PER_TASK = 250;
+const RARITY_SAMPLE_SIZE = 50;
+
+function containsAll(text, words) {
+  return words.every((word) => text.includes(word));
+}
+
+/** The rarest word goes first, since it rules out the most scans. */
+function sortByRarity(words, texts) {
+  const sample = texts.slice(0, RARITY_SAMPLE_SIZE);
+  const countMatches = (word) => sample.filter((text) => text.includes(word)).length;
+  return [...words].sort((first, second) => countMatches(first) - countMatches(second));
+}
 
 /** Keeps the folded text of each scan. A changed scan is a new object, so it is folded again. */
 export function createSearchIndex() {
@@ -33,16 +45,12 @@ export function createSearchIndex() {
       indexedScans = scans;
       indexedTexts = scans.map(getFoldedText);
     }
-    // Plain loops: without a JIT, a callback for each scan doubles the time.
+    const [firstWord, ...otherWords] = sortByRarity(words, indexedTexts);
     const texts = indexedTexts;
-    const wordCount = words.length;
     const matches = [];
+    // Without a JIT, a callback for each scan, or `includes` for `indexOf`, is measurably slower.
     for (let index = 0; index < texts.length; index += 1) {
-      let wordIndex = 0;
-      while (wordIndex < wordCount && texts[index].includes(words[wordIndex])) {
-        wordIndex += 1;
-      }
-      if (wordIndex === wordCount) {
+      if (texts[index].indexOf(firstWord) !== -1 && containsAll(texts[index], otherWords)) {
         matches.push(scans[index]);
       }
     }

@@ -25,7 +25,7 @@ export function foldText(text) {
     .replace(REPLACED_CHARACTERS, (character) => REPLACEMENTS[character]);
 }
 
-/** The folded words of `query`, longest first, since a long word rules out the most scans. */
+/** The folded words of `query`, longest first, which is the one that an excerpt shows. */
 export function splitQuery(query) {
   const words = foldText(query).split(/[\s"“”]+|,(?:\s|$)/);
   return words.filter(Boolean).sort((first, second) => second.length - first.length);

@@ -1,0 +1,111 @@
+import { photographSample } from '../support/analysis.js';
+import {
+  captureState,
+  expect,
+  openApp,
+  setDevSettings,
+  setUsedToday,
+  signInAsNewUser,
+  test,
+} from '../support/index.js';
+import { pressButton } from '../support/signIn.js';
+
+for (const mode of ['food', 'nature', 'product', 'ocr', 'math']) {
+  test(`camera in mode ${mode}`, async ({ page }) => {
+    await openApp(page, `/camera?mode=${mode}`);
+    await expect(page.getByRole('button', { name: 'Take photo' })).toBeEnabled();
+    await captureState(page, `camera-${mode}`);
+  });
+}
+
+test('camera with several pages', async ({ page }) => {
+  await openApp(page, '/camera?mode=study');
+  await page.getByRole('switch', { name: 'Several pages' }).click();
+  await pressButton(page, 'Take photo');
+  await expect(page.getByRole('button', { name: 'Analyze 1 page' })).toBeVisible();
+  await captureState(page, 'camera-study-pages');
+});
+
+for (const [name, settings] of [
+  ['undetermined', { cameraPermission: 'undetermined' }],
+  ['denied', { cameraPermission: 'denied' }],
+  ['error', { hasCameraError: true }],
+]) {
+  test(`camera ${name}`, async ({ page }) => {
+    await openApp(page, '/camera?mode=food', settings);
+    await captureState(page, `camera-${name}`);
+  });
+}
+
+for (const [name, settings, title] of [
+  ['failed', { modelBehavior: 'error' }, "That didn't work"],
+  ['not-recognized', { modelBehavior: 'unrecognized' }, 'Nothing recognized'],
+  ['timed-out', { modelBehavior: 'hang' }, 'That took too long'],
+  ['offline', { isOffline: true }, 'Analyze when online'],
+]) {
+  test(`Result ${name}`, async ({ page }) => {
+    await photographSample(page, 'nature', settings);
+    await expect(page.getByRole('heading', { name: title })).toBeVisible({ timeout: 60_000 });
+    await captureState(page, `result-${name}`);
+  });
+}
+
+test('Result analyzing and cancelled', async ({ page }) => {
+  await photographSample(page, 'nature', { modelBehavior: 'hang' });
+  await expect(page.getByText('Identifying…')).toBeVisible();
+  await captureState(page, 'result-analyzing');
+
+  await pressButton(page, 'Cancel');
+  await captureState(page, 'result-cancelled');
+});
+
+test('Result at the free limit', async ({ page, devServer }) => {
+  await openApp(page, '/camera?mode=food');
+  await setUsedToday(page, devServer, 10);
+  await pressButton(page, 'Take photo');
+  await expect(page).toHaveURL(/upgrade/);
+  await pressButton(page, 'Close');
+  await captureState(page, 'result-free-limit');
+});
+
+test('Result at the Premium limit', async ({ page, devServer }) => {
+  await openApp(page, '/camera?mode=food');
+  await signInAsNewUser(page, devServer, { plan: 'premium', usedToday: 200 });
+  await pressButton(page, 'Take photo');
+  await expect(page.getByRole('heading', { name: /^Limit reached/ })).toBeVisible();
+  await captureState(page, 'result-premium-limit');
+});
+
+test('Result rate-limited', async ({ page }) => {
+  const error = { status: 'RESOURCE_EXHAUSTED', details: { errorCode: 'RATE_LIMITED' } };
+  await page.route('**/analyze', (route) => route.fulfill({ status: 429, json: { error } }));
+  await photographSample(page, 'food');
+  await expect(page.getByRole('heading', { name: 'Too many tries for now' })).toBeVisible();
+  await captureState(page, 'result-rate-limited');
+});
+
+test('Result menu, rename, failed re-analysis and full storage', async ({ page }) => {
+  await photographSample(page, 'food');
+  await pressButton(page, 'More actions');
+  await captureState(page, 'result-menu');
+
+  await pressButton(page, 'Rename');
+  await captureState(page, 'result-rename');
+  await pressButton(page, 'Cancel');
+
+  await setDevSettings(page, { modelBehavior: 'error' });
+  await pressButton(page, 'More actions');
+  await pressButton(page, 'Re-analyze');
+  await expect(page.getByText(/This is your previous result/)).toBeVisible();
+  await captureState(page, 'result-previous-kept');
+
+  await setDevSettings(page, { isDiskFull: true });
+  await pressButton(page, 'Retry');
+  await expect(page.getByText('Your phone is full')).toBeVisible();
+  await captureState(page, 'app-storage-full');
+});
+
+test('Result of a missing scan', async ({ page }) => {
+  await openApp(page, '/result/unknown');
+  await captureState(page, 'result-not-found');
+});
