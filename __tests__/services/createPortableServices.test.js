@@ -39,3 +39,13 @@ test('reports the foreground only for the active app state', () => {
 
   expect(listener).toHaveBeenCalledTimes(1);
 });
+
+test('reports the background for every other app state', () => {
+  const listener = jest.fn();
+  services.appState.subscribeToBackground(listener);
+  const [, emitAppState] = AppState.addEventListener.mock.lastCall;
+
+  ['inactive', 'background', 'active'].forEach((state) => emitAppState(state));
+
+  expect(listener).toHaveBeenCalledTimes(2);
+});

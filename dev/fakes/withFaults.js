@@ -44,6 +44,7 @@ function withPermissionOverride(cameraPermission, devSettings) {
 /** A user changes a permission in the system settings, and then returns to the foreground. */
 function withForegroundOnPermissionChange(appState, devSettings) {
   return {
+    ...appState,
     subscribeToForeground: (listener) =>
       combineUnsubscribes([
         appState.subscribeToForeground(listener),

@@ -69,7 +69,13 @@ export async function startMetro(entryName, { port, lanAddress, cliArguments = [
 
 export async function exportPreview(outputDirectory) {
   // Development mode keeps React's warnings, on which the flows fail.
-  const cliArguments = ['export', '--platform=web', '--dev', `--output-dir=${outputDirectory}`];
+  const cliArguments = [
+    'export',
+    '--platform=web',
+    '--dev',
+    '--no-minify',
+    `--output-dir=${outputDirectory}`,
+  ];
   const [exitCode] = await once(spawnExpo('preview', cliArguments, { stdio: 'inherit' }), 'exit');
   if (exitCode !== 0) {
     throw new Error(`The export of dev/preview failed with exitCode=${exitCode}`);
