@@ -20,7 +20,7 @@ test('acceptance check 1: two captured pages become one scan with a 2-page PDF',
   page,
 }) => {
   await openApp(page);
-  await pressButton(page, 'Document');
+  await page.getByRole('button', { name: /^Document/ }).click();
   await capturePages(page, 2);
   await pressButton(page, 'Next, 2 pages');
   await pressButton(page, 'Save PDF');

@@ -72,7 +72,7 @@ test('crop pages', async ({ page }) => {
     window.kenletDev.services.files.writeFile = () => new Promise(() => {});
   });
   await pressButton(page, 'Save PDF');
-  await expect(page.getByText('Saving page 1 of 3')).toBeVisible();
+  await expect(page.getByText('Saving your PDF')).toBeVisible();
   await captureState(page, 'crop-saving');
 });
 

@@ -55,7 +55,7 @@ export function CornerButtons({ page, viewIndex, onSelect, onMoveCorner }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: 6 },
-  tile: { height: 'auto', minHeight: SIZES.tallRow, borderRadius: RADII.control },
+  row: { flexDirection: 'row', gap: SPACING.xs },
+  tile: { height: 'auto', minHeight: SIZES.button, borderRadius: RADII.control },
   selector: { flex: 1, justifyContent: 'center', padding: SPACING.xs },
 });

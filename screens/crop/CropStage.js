@@ -32,5 +32,5 @@ export function CropStage({ page, isPreviewShown, ...editorProps }) {
 }
 
 const styles = StyleSheet.create({
-  stage: { flex: 1, minHeight: 220, borderRadius: RADII.card, overflow: 'hidden' },
+  stage: { flex: 1, minHeight: 184, borderRadius: RADII.card, overflow: 'hidden' },
 });

@@ -9,7 +9,7 @@ import { getCornersProblem, hasBoundsCorners } from '../../utils/document/quadri
 const ERROR = { icon: 'alert-circle', color: 'errorText' };
 const HINT = { color: 'secondaryText' };
 
-function getStatus({ page, pages, isPreviewShown }, t) {
+function getStatus({ page, pages, isPreviewShown, areButtonsShown }, t) {
   const problem = getCornersProblem(page);
   if (problem) {
     return { ...ERROR, message: t(`document.problems.${problem}`) };
@@ -23,6 +23,9 @@ function getStatus({ page, pages, isPreviewShown }, t) {
   }
   if (isPreviewShown) {
     return { ...HINT, message: t('document.previewHint') };
+  }
+  if (areButtonsShown) {
+    return { ...HINT, message: t('document.buttonsHint') };
   }
   if (!page.detectedCorners && hasBoundsCorners(page)) {
     return { icon: 'scan-outline', color: 'warningText', message: t('document.notDetected') };

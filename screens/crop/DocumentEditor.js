@@ -1,10 +1,10 @@
 import { useState } from 'react';
+import { useConfirmLeaveDocument } from '../../components/useConfirmLeaveDocument';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
-import { findInvalidPageIndex, getEditablePages } from '../../utils/document/documentRecord';
+import { getEditablePages } from '../../utils/document/documentRecord';
 import { PageEditor } from './PageEditor';
 import { PageOrder } from './PageOrder';
-import { SaveFooter } from './SaveFooter';
-import { useConfirmLeaveDocument } from './useConfirmLeaveDocument';
+import { SaveProgress } from './SaveProgress';
 import { useDocumentSave } from './useDocumentSave';
 
 export function DocumentEditor({ scan }) {
@@ -26,6 +26,9 @@ export function DocumentEditor({ scan }) {
     return confirmLeave(scan.id);
   });
 
+  if (progress) {
+    return <SaveProgress progress={progress} onCancel={cancelSave} />;
+  }
   if (isReordering) {
     return <PageOrder scanId={scan.id} pages={pages} onDone={() => setIsReordering(false)} />;
   }
@@ -33,16 +36,8 @@ export function DocumentEditor({ scan }) {
     <PageEditor
       scanId={scan.id}
       pages={pages}
-      isSaving={progress !== null}
       onReorder={() => setIsReordering(true)}
-      footer={
-        <SaveFooter
-          progress={progress}
-          canSave={findInvalidPageIndex(pages) < 0}
-          onSave={saveDocument}
-          onCancel={cancelSave}
-        />
-      }
+      onSave={saveDocument}
     />
   );
 }

@@ -1,13 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { TextButton } from '../../components/TextButton';
-import { OPACITIES, SPACING } from '../../constants/tokens';
-import { PAGE_FILTERS } from '../../utils/document/documentRecord';
+import { SPACING } from '../../constants/tokens';
+import { findInvalidPageIndex, PAGE_FILTERS } from '../../utils/document/documentRecord';
 import { getCornersProblem } from '../../utils/document/quadrilateral';
 import { CornerButtons } from './CornerButtons';
 import { CropStage } from './CropStage';
@@ -16,7 +17,7 @@ import { PageStrip } from './PageStrip';
 import { PageTools } from './PageTools';
 import { usePageActions } from './usePageActions';
 
-export function PageEditor({ scanId, pages, isSaving, footer, onReorder }) {
+export function PageEditor({ scanId, pages, onReorder, onSave }) {
   const { t } = useTranslation();
   const [selectedIndex, setSelectedIndex] = useState(0);
   // 'drag' and 'buttons' both edit the corners; 'preview' shows the result.
@@ -48,31 +49,38 @@ export function PageEditor({ scanId, pages, isSaving, footer, onReorder }) {
         icon={areButtonsShown ? 'checkmark' : 'move-outline'}
         label={areButtonsShown ? t('document.hideCornerButtons') : t('document.showCornerButtons')}
         color={areButtonsShown ? 'accentText' : 'text'}
-        disabled={isSaving}
         onPress={() => setTool(areButtonsShown ? 'drag' : 'buttons')}
       />
       <IconButton
         icon="trash-outline"
         label={t('document.deletePage')}
-        disabled={isSaving}
         onPress={actions.deletePage}
       />
     </ScreenHeader>
   );
+  const footer = (
+    <Button
+      icon="document-outline"
+      label={t('document.savePdf')}
+      disabled={findInvalidPageIndex(pages) >= 0}
+      onPress={onSave}
+    />
+  );
 
   return (
-    <Screen
-      header={header}
-      footer={footer}
-      contentStyle={[styles.content, isSaving && styles.locked]}
-    >
+    <Screen header={header} footer={footer} contentStyle={styles.content}>
       <CropStage
         page={page}
         isPreviewShown={isPreviewShown}
         selectedViewIndex={areButtonsShown ? cornerViewIndex : null}
         onMoveCorner={actions.setCorner}
       />
-      <CropStatus page={page} pages={pages} isPreviewShown={isPreviewShown} />
+      <CropStatus
+        page={page}
+        pages={pages}
+        isPreviewShown={isPreviewShown}
+        areButtonsShown={areButtonsShown}
+      />
       {areButtonsShown ? (
         <CornerButtons
           page={page}
@@ -114,5 +122,4 @@ export function PageEditor({ scanId, pages, isSaving, footer, onReorder }) {
 
 const styles = StyleSheet.create({
   content: { gap: SPACING.sm, paddingBottom: 0 },
-  locked: { opacity: OPACITIES.disabled, pointerEvents: 'none' },
 });

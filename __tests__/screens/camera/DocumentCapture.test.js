@@ -1,23 +1,19 @@
 import { router } from 'expo-router';
-import { act, screen, userEvent } from 'expo-router/testing-library';
+import { act, screen } from 'expo-router/testing-library';
 import { createFakeServices } from '../../support/createFakeServices';
-import { advanceTimers, renderApp } from '../../support/renderApp';
+import { renderApp } from '../../support/renderApp';
 import { createStripUri, seedDocument } from '../../support/seedDocument';
+import { pressControl } from '../../support/userActions';
 
 async function openCamera(services) {
   const app = await renderApp({ url: '/camera?mode=document', services });
   return { ...app, getScans: () => app.stores.scans.getState().scans };
 }
 
-async function press(name, role = 'button') {
-  await userEvent.press(screen.getByRole(role, { name }));
-  await advanceTimers(20);
-}
-
 test('the default title holds the date and time', async () => {
   const { getScans } = await openCamera();
 
-  await press('Take photo');
+  await pressControl('Take photo');
 
   expect(getScans()[0].title).toMatch(/^Scan Jan 11, 2027.*12:00/);
 });
@@ -29,7 +25,7 @@ test('adds several gallery images at once', async () => {
     createStripUri(services),
   ]);
 
-  await press('Choose a photo');
+  await pressControl('Choose a photo');
 
   expect(screen.getByRole('button', { name: 'Next, 2 pages' })).toBeOnTheScreen();
 });
@@ -39,9 +35,9 @@ test('gallery images lead on to Crop when the camera is denied', async () => {
   services.cameraPermission.getStatus.mockResolvedValue('denied');
   services.imagePicker.pickImages.mockResolvedValue([createStripUri(services)]);
   await openCamera(services);
-  await press('Choose a photo');
+  await pressControl('Choose a photo');
 
-  await press('Next, 1 page');
+  await pressControl('Next, 1 page');
 
   expect(screen.getByRole('heading', { name: 'Page 1 of 1' })).toBeOnTheScreen();
 });
@@ -51,30 +47,40 @@ test('offers to resume an unfinished document', async () => {
   await seedDocument(services, { pageCount: 2 });
   await openCamera(services);
 
-  await press('Resume');
+  await pressControl('Resume');
 
   expect(screen.getByRole('button', { name: 'Next, 2 pages' })).toBeOnTheScreen();
+});
+
+test('the offer to resume can be dismissed', async () => {
+  const services = createFakeServices();
+  await seedDocument(services);
+  await openCamera(services);
+
+  await pressControl('Not now');
+
+  expect(screen.queryByRole('button', { name: 'Resume' })).toBeNull();
 });
 
 test('refuses the 31st page with a message', async () => {
   const services = createFakeServices();
   await seedDocument(services, { pageCount: 30 });
   await openCamera(services);
-  await press('Resume');
+  await pressControl('Resume');
 
-  await press('Take photo');
+  await pressControl('Take photo');
 
   expect(screen.getByText(/holds up to 30 pages/)).toBeOnTheScreen();
   expect(services.camera.capturePhoto).not.toHaveBeenCalled();
 });
 
 test.each([
-  ['the close button', () => press('Close')],
+  ['the close button', () => pressControl('Close')],
   ['the system back action', () => act(async () => router.back())],
-  ['another mode', () => press('Food', 'radio')],
+  ['another mode', () => pressControl('Food', 'radio')],
 ])('field report 13: leaving by %s asks first', async (_name, leaveCamera) => {
   await openCamera();
-  await press('Take photo');
+  await pressControl('Take photo');
 
   await leaveCamera();
 
@@ -87,10 +93,10 @@ test.each([
   ['Discard page', 0],
 ])('"%s" leaves the camera with %i scans', async (choice, expectedCount) => {
   const { getScans } = await openCamera();
-  await press('Take photo');
-  await press('Close');
+  await pressControl('Take photo');
+  await pressControl('Close');
 
-  await press(choice);
+  await pressControl(choice);
 
   expect(screen).toHavePathname('/');
   expect(getScans()).toHaveLength(expectedCount);

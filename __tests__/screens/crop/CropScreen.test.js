@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, userEvent } from 'expo-router/testing-library';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { ErrorCode } from '../../../functions/shared/errorCodes';
 import { AppError } from '../../../utils/AppError';
@@ -7,6 +7,7 @@ import { getBoundsCorners } from '../../../utils/document/quadrilateral';
 import { createFakeServices } from '../../support/createFakeServices';
 import { advanceTimers, renderApp } from '../../support/renderApp';
 import { createPageUri, seedDocument } from '../../support/seedDocument';
+import { pressControl } from '../../support/userActions';
 
 /** Shows the 300 x 400 photo at one point per pixel. */
 const STAGE_LAYOUT = { width: 332, height: 432 };
@@ -18,11 +19,6 @@ async function openCrop(options) {
   fireEvent(screen.getByTestId('crop-stage'), 'layout', { nativeEvent: { layout: STAGE_LAYOUT } });
   const getScan = () => stores.scans.getScan(scan.id);
   return { services, scan, getScan, getPages: () => getEditablePages(getScan()) };
-}
-
-async function press(name, role = 'button') {
-  await userEvent.press(screen.getByRole(role, { name }));
-  await advanceTimers(20);
 }
 
 async function dragCorner(name, translationX, translationY) {
@@ -47,10 +43,10 @@ test('field report 17: a drag that starts beside a corner moves it by the distan
 test('the arrow buttons move the selected corner', async () => {
   const { getPages } = await openCrop();
   const { x, y } = getPages()[0].corners[1];
-  await press('Move corners with buttons');
-  await press(/Next corner/);
+  await pressControl('Move corners with buttons');
+  await pressControl(/Next corner/);
 
-  await press('Move corner down');
+  await pressControl('Move corner down');
 
   expect(getPages()[0].corners[1]).toEqual({ x, y: y + 4 });
 });
@@ -68,7 +64,7 @@ test('names the page that blocks Save when another is shown', async () => {
   await openCrop({ pageCount: 2 });
   await dragCorner('topLeft', 150, 200);
 
-  await press('Page 2', 'tab');
+  await pressControl('Page 2', 'tab');
 
   expect(screen.getByText('Fix the corners of page 1 to save.')).toBeOnTheScreen();
 });
@@ -82,7 +78,7 @@ test('says so when no page was detected', async () => {
 test('Full selects the whole photo', async () => {
   const { getPages } = await openCrop();
 
-  await press('Full');
+  await pressControl('Full');
 
   expect(getPages()[0].corners).toEqual(getBoundsCorners({ width: 300, height: 400 }));
 });
@@ -91,7 +87,7 @@ test('Auto restores the detected corners', async () => {
   const { scan, getPages } = await openCrop();
   await dragCorner('topLeft', 20, 20);
 
-  await press('Auto');
+  await pressControl('Auto');
 
   expect(getPages()[0].corners).toEqual(scan.draftPages[0].corners);
 });
@@ -99,43 +95,43 @@ test('Auto restores the detected corners', async () => {
 test('choosing a filter shows its preview', async () => {
   await openCrop();
 
-  await press('Original', 'radio');
+  await pressControl('Original', 'radio');
 
   expect(await screen.findByLabelText('Page preview, Original')).toBeOnTheScreen();
 });
 
 test('Apply to all gives every page the filter', async () => {
   const { getPages } = await openCrop({ pageCount: 2, createUri: undefined });
-  await press('Black & white', 'radio');
+  await pressControl('Black & white', 'radio');
 
-  await press('Apply to all');
+  await pressControl('Apply to all');
 
   expect(getPages().map((page) => page.filter)).toEqual(['bw', 'bw']);
 });
 
 test('a button moves a page down', async () => {
   const { scan, getPages } = await openCrop({ pageCount: 2 });
-  await press('Reorder');
+  await pressControl('Reorder');
 
-  await press('Move page 1 down');
+  await pressControl('Move page 1 down');
 
   expect(getPages()).toEqual([...scan.draftPages].reverse());
 });
 
 test('deletes the page shown after asking', async () => {
   const { scan, getPages } = await openCrop({ pageCount: 2 });
-  await press('Delete page');
+  await pressControl('Delete page');
 
-  await press('Delete');
+  await pressControl('Delete');
 
   expect(getPages()).toEqual([scan.draftPages[1]]);
 });
 
 test('deleting the only page deletes the document and leaves', async () => {
   const { getScan } = await openCrop();
-  await press('Delete page');
+  await pressControl('Delete page');
 
-  await press('Delete');
+  await pressControl('Delete');
 
   expect(getScan()).toBeNull();
   expect(screen).toHavePathname('/');
@@ -143,9 +139,9 @@ test('deleting the only page deletes the document and leaves', async () => {
 
 test('Retake returns from the camera with the new photo', async () => {
   const { scan, getPages } = await openCrop();
-  await press('Retake');
+  await pressControl('Retake');
 
-  await press('Take photo');
+  await pressControl('Take photo');
 
   expect(screen).toHavePathname(`/crop/${scan.id}`);
   expect(getPages().map((page) => page.width)).toEqual([64]);
@@ -153,10 +149,10 @@ test('Retake returns from the camera with the new photo', async () => {
 
 test('Add page returns from the camera to the new page', async () => {
   await openCrop();
-  await press('Add page');
-  await press('Take photo');
+  await pressControl('Add page');
+  await pressControl('Take photo');
 
-  await press('Done, 2 pages');
+  await pressControl('Done, 2 pages');
 
   expect(screen.getByRole('heading', { name: 'Page 2 of 2' })).toBeOnTheScreen();
 });
@@ -164,7 +160,7 @@ test('Add page returns from the camera to the new page', async () => {
 test('Save opens the Result', async () => {
   const { scan } = await openCrop({ createUri: undefined });
 
-  await press('Save PDF');
+  await pressControl('Save PDF');
 
   expect(screen).toHavePathname(`/result/${scan.id}`);
 });
@@ -177,9 +173,9 @@ test('Cancel stops a save and stays on the draft', async () => {
       finishWrite = resolve;
     }),
   );
-  await press('Save PDF');
+  await pressControl('Save PDF');
 
-  await press('Cancel');
+  await pressControl('Cancel');
   finishWrite();
   await advanceTimers(20);
 
@@ -191,17 +187,17 @@ test('a failed save shows its cause', async () => {
   const { services } = await openCrop({ createUri: undefined });
   jest.spyOn(services.files, 'writeFile').mockRejectedValue(new AppError(ErrorCode.STORAGE_FULL));
 
-  await press('Save PDF');
+  await pressControl('Save PDF');
 
   expect(screen.getByText(/space/)).toBeOnTheScreen();
 });
 
 test('leaving a saved document can discard its edits', async () => {
   const { getPages } = await openCrop({ isSaved: true, createUri: undefined });
-  await press('Rotate');
-  await press('Back');
+  await pressControl('Rotate');
+  await pressControl('Back');
 
-  await press('Discard changes');
+  await pressControl('Discard changes');
 
   expect(getPages()[0].rotation).toBe(0);
 });

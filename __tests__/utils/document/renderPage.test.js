@@ -71,6 +71,14 @@ test('bw turns faint pencil black', () => {
   expect(readLuma(jpegBytes, INK_AT_RIGHT)).toBeLessThan(60);
 });
 
+test('bw whitens a shaded table row, so that its text stays legible', () => {
+  const overlays = [{ color: 'rgba(0, 0, 0, 0.25)', rectangle: [0.1, 0.56, 0.8, 0.07] }];
+
+  const jpegBytes = renderPhoto({ overlays }, { filter: 'bw' });
+
+  expect(readLuma(jpegBytes, { x: 0.5, y: 0.609 })).toBeGreaterThan(248);
+});
+
 test.each(['gray', 'bw'])('%s keeps light text on a dark page', (filter) => {
   const jpegBytes = renderPhoto({ paperColor: '#22304f', inkColor: '#f0f0f0' }, { filter });
 

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { Notice } from '../../../components/Notice';
@@ -8,8 +9,9 @@ import { getEditablePages, isUnfinishedDocument } from '../../../utils/document/
 export function ResumeOffer({ onResume }) {
   const { t } = useTranslation();
   const draft = useStore(useStores().scans, (state) => state.scans.find(isUnfinishedDocument));
+  const [isDismissed, setIsDismissed] = useState(false);
 
-  if (!draft) {
+  if (!draft || isDismissed) {
     return null;
   }
   return (
@@ -21,7 +23,10 @@ export function ResumeOffer({ onResume }) {
         title: draft.title,
         count: getEditablePages(draft).length,
       })}
-      actions={[{ label: t('document.resume.confirm'), onPress: () => onResume(draft.id) }]}
+      actions={[
+        { label: t('document.resume.confirm'), onPress: () => onResume(draft.id) },
+        { label: t('document.resume.dismiss'), onPress: () => setIsDismissed(true) },
+      ]}
     />
   );
 }

@@ -55,7 +55,7 @@ export function DocumentResult({ scan }) {
             onPress={() => openPage(1)}
           />
           <ActionTile icon="crop-outline" label={t('document.editPages')} onPress={reanalyzeScan} />
-          <ActionTile icon="pencil-outline" label={t('common.rename')} onPress={renameScan} />
+          <ActionTile icon="create-outline" label={t('common.rename')} onPress={renameScan} />
         </ActionTileRow>
       </Card>
       <Section title={t('document.pages')}>

@@ -15,12 +15,14 @@ const MIN_INK_CONTRAST = 0.2;
 const FILTERS = {
   // Faint pencil gains contrast; a picture, which has dark tones, keeps its range.
   gray: {
+    strokeRadiusFraction: 0.012,
     printedAreaRatio: 0.88,
     getLevels: (ink) => ({ black: Math.min(0.55, 0.85 * ink), white: 0.95 }),
   },
   // The threshold lies between ink and paper (Bernsen, 1986); the narrow ramp antialiases glyphs.
   // Light fills count as paper, so that the text in a shaded table cell stays legible.
   bw: {
+    strokeRadiusFraction: 0.007,
     printedAreaRatio: 0.6,
     getLevels(ink) {
       const contrast = Math.max(1 - ink, MIN_INK_CONTRAST);
@@ -34,9 +36,9 @@ const FILTERS = {
  * are the lumas that `filter` ('gray' or 'bw') maps to black and to white at each point.
  */
 export function createLevelsMap(pixels, filter) {
-  const { printedAreaRatio, getLevels } = FILTERS[filter];
+  const { getLevels, ...illuminationOptions } = FILTERS[filter];
   const { brightest, darkest } = poolPixels(pixels);
-  const illumination = estimateIllumination(brightest, printedAreaRatio).values;
+  const illumination = estimateIllumination(brightest, illuminationOptions).values;
   const reflectances = illumination.map((paperLuma, index) =>
     Math.min(255, (255 * darkest.values[index]) / paperLuma),
   );

@@ -2,8 +2,6 @@ import { getPercentile } from './getPercentile.js';
 import { inpaintGrid } from './inpaintGrid.js';
 import { dilateGrid, erodeGrid, fillHoles } from './morphology.js';
 
-/** Half the width of the thickest pen or type stroke, as a fraction of the page's long side. */
-const STROKE_RADIUS_FRACTION = 0.007;
 const PAPER_PERCENTILE = 0.99;
 /** No shadow is darker than this fraction of the lit paper. */
 const MIN_SHADOW_RATIO = 0.28;
@@ -15,11 +13,13 @@ const MAX_TINT = 0.16;
  * poolPixels. Dividing the page by it removes shadows.
  *
  * A morphological closing removes the text. What stays dark is shadow or printed area. A shadow
- * enters from outside the page and keeps the paper's hue; the rest is interpolated over. An
+ * enters from outside the page and keeps the paper's hue; the rest is interpolated over.
+ *
+ * `strokeRadiusFraction` is half the thickest stroke of text, as a fraction of the long side. An
  * enclosed region is printed when it is darker than `printedAreaRatio` of its surroundings.
  */
-export function estimateIllumination(brightest, printedAreaRatio) {
-  const radius = Math.ceil(STROKE_RADIUS_FRACTION * Math.max(brightest.width, brightest.height));
+export function estimateIllumination(brightest, { strokeRadiusFraction, printedAreaRatio }) {
+  const radius = Math.ceil(strokeRadiusFraction * Math.max(brightest.width, brightest.height));
   // The extra cell of erosion undoes the pooling, which would outline each shadow in gray.
   const background = erodeGrid(dilateGrid(brightest, radius), radius + 1);
   const enclosing = fillHoles(background);
@@ -36,7 +36,7 @@ export function estimateIllumination(brightest, printedAreaRatio) {
     return isPaper ? luma : 0;
   });
   // Eroding widens the unknown regions over their blurred outlines.
-  const isKnown = erodeGrid({ ...background, values: paperValues }, radius + 1).values;
+  const isKnown = erodeGrid({ ...background, values: paperValues }, radius).values;
   const knownValues = paperValues.map((luma, index) => (isKnown[index] ? luma : 0));
   // Light print on a dark page has no blank paper to measure, so its lighting counts as even.
   const hasPaper = knownValues.some((luma) => luma > 0);

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { Dialog } from '../../components/overlays/Dialog';
-import { useStores } from '../../contexts/StoresContext';
-import { useDialogs } from '../../hooks/useDialogs';
-import { useToast } from '../../hooks/useToast';
+import { Dialog } from './overlays/Dialog';
+import { useStores } from '../contexts/StoresContext';
+import { useDialogs } from '../hooks/useDialogs';
+import { useToast } from '../hooks/useToast';
 
 /** Returns `confirmLeave(scanId)`, which asks about unsaved pages and resolves to whether to leave. */
 export function useConfirmLeaveDocument() {
