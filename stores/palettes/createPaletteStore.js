@@ -4,6 +4,7 @@ import { MAX_PALETTE_NAME_CHARACTERS } from '../../functions/shared/limits.js';
 import { createSerialQueue } from '../../utils/createSerialQueue.js';
 import { truncateText } from '../../utils/truncateText.js';
 import { readStoredRecords } from '../readStoredRecords.js';
+import { createColorActions } from './createColorActions.js';
 
 const KEY_PREFIX = 'palette:';
 
@@ -74,10 +75,13 @@ export function createPaletteStore({ services }) {
     });
   }
 
+  /** Resolves to `{ undo }`. */
   function deletePalette(paletteId) {
     return enqueueWrite(async () => {
+      const palette = getPalette(paletteId);
       await keyValueStorage.removeItem(KEY_PREFIX + paletteId);
       setPalettes(getOtherPalettes(paletteId));
+      return { undo: () => palette && importPalette(palette, () => false) };
     });
   }
 
@@ -92,5 +96,6 @@ export function createPaletteStore({ services }) {
     updatePalette,
     importPalette,
     deletePalette,
+    ...createColorActions({ createId, updatePalette }),
   };
 }

@@ -1,0 +1,39 @@
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '../../../components/Icon';
+import { RADII } from '../../../constants/tokens';
+import { useTheme } from '../../../contexts/ThemeContext';
+import { getTextColor, WHITE } from '../../../utils/color/contrast';
+
+const RING_WIDTH = 3;
+
+/** A ring around the sampled point, whose color is `hex`. While frozen it is filled with it. */
+export function Crosshair({ hex, size, isFrozen, style }) {
+  const { colors } = useTheme();
+  const isOnDarkColor = !hex || getTextColor(hex) === WHITE;
+  return (
+    <View
+      style={[styles.outline, { width: size, height: size, borderColor: colors.backdrop }, style]}
+    >
+      <View
+        style={[styles.ring, { borderColor: colors.onFill }, isFrozen && { backgroundColor: hex }]}
+      >
+        <Icon
+          name={isFrozen ? 'lock-closed' : 'add'}
+          size={24}
+          color={isOnDarkColor ? 'onFill' : 'ink'}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  outline: { borderRadius: RADII.pill, borderWidth: 1, pointerEvents: 'none' },
+  ring: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADII.pill,
+    borderWidth: RING_WIDTH,
+  },
+});

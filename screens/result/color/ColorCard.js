@@ -1,0 +1,76 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { Icon } from '../../../components/Icon';
+import { ListGroup } from '../../../components/ListGroup';
+import { Touchable } from '../../../components/Touchable';
+import { RADII, SIZES, SPACING } from '../../../constants/tokens';
+import { useShare } from '../../../hooks/useShare';
+import { listColorCodes } from '../../../utils/color/colorSample';
+import { getTextColor } from '../../../utils/color/contrast';
+import { getColorName } from '../../../utils/color/getColorName';
+
+function CodeRow({ notation, code }) {
+  const { t } = useTranslation();
+  const { copyText } = useShare();
+  return (
+    <Touchable
+      aria-label={t('color.result.copyCode', { notation, code })}
+      onPress={() => copyText(code)}
+      style={styles.row}
+    >
+      <View style={styles.texts}>
+        <AppText variant="section" color="secondaryText" style={styles.notation}>
+          {notation}
+        </AppText>
+        <AppText variant="mono" style={styles.code}>
+          {code}
+        </AppText>
+      </View>
+      <Icon name="copy-outline" size={18} color="secondaryText" />
+    </Touchable>
+  );
+}
+
+/** The swatch with its nearest name, above the codes. A tap on a code copies it. */
+export function ColorCard({ sample }) {
+  const { t } = useTranslation();
+  const textStyle = { color: getTextColor(sample.hex) };
+  return (
+    <ListGroup style={styles.card}>
+      <View style={[styles.swatch, { backgroundColor: sample.hex }]}>
+        <AppText variant="section" style={textStyle}>
+          {t('color.result.nearestName')}
+        </AppText>
+        <AppText role="heading" variant="tabTitle" selectable style={textStyle}>
+          {getColorName(sample.hex, t)}
+        </AppText>
+      </View>
+      {listColorCodes(sample).map(({ notation, code }) => (
+        <CodeRow key={notation} notation={notation} code={code} />
+      ))}
+    </ListGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { borderRadius: RADII.card },
+  swatch: { minHeight: 188, justifyContent: 'flex-end', padding: SPACING.screen },
+  row: {
+    minHeight: SIZES.button,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.screen,
+    paddingVertical: SPACING.sm,
+  },
+  texts: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.sm,
+  },
+  notation: { minWidth: 34 },
+  code: { flexShrink: 1, fontSize: 15 },
+});
