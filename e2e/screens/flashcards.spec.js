@@ -4,10 +4,25 @@ import { captureState, test } from '../support/index.js';
 import { pressButton } from '../support/signIn.js';
 
 const CARD_COUNT = STUDY_SAMPLE.paragraphs.length;
+const RICH_GUIDE = `# Energy
+
+> **Remember:** 2*3*4 = 24 is *not* emphasis, and \`ATP\` is code.
+
+| Stage | Location |
+| --- | --- |
+| Glycolysis | Cytoplasm |
+
+- Read [the notes](https://example.com) ![cell](https://example.com/cell.png)
+  - Then (a), (b) and (c)
+
+---
+
+    C6H12O6 + 6 O2 -> 6 CO2 + 6 H2O
+`;
 
 test('Study and its flashcards', async ({ page }) => {
   await photographSample(page, 'study');
-  await page.getByText('Study guide').waitFor();
+  await page.getByRole('button', { name: 'Practice flashcards' }).waitFor();
   await captureState(page, 'result-study');
 
   await pressButton(page, 'Practice flashcards');
@@ -33,4 +48,23 @@ test('Study and its flashcards', async ({ page }) => {
   await pressButton(page, 'Practice flashcards');
   await page.getByText('Nothing due').waitFor();
   await captureState(page, 'flashcards-nothing-due');
+});
+
+test('Study with every Markdown element and an emptied deck', async ({ page }) => {
+  await page.route('**/analyze', async (route) => {
+    const response = await route.fetch();
+    const json = await response.json();
+    const { payload } = json.result.result;
+    Object.assign(payload, { guide: RICH_GUIDE, flashcards: payload.flashcards.slice(0, 1) });
+    await route.fulfill({ response, json });
+  });
+  await photographSample(page, 'study');
+  await page.getByRole('heading', { name: 'Energy' }).waitFor();
+  await captureState(page, 'result-study-rich-guide');
+
+  await pressButton(page, 'Practice flashcards');
+  await pressButton(page, 'Edit card');
+  await pressButton(page, 'Delete card');
+  await page.getByText('No flashcards').waitFor();
+  await captureState(page, 'flashcards-empty');
 });

@@ -45,7 +45,9 @@ function SweepLine() {
 export function AnalyzingState({ scan }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const progressText = t(`modes.${scan.mode}.progress`);
+  const { vin, problemText } = scan.analysisInput ?? {};
+  const typedText = vin ?? problemText;
+  const progressText = t(vin ? 'vehicle.vin.decoding' : `modes.${scan.mode}.progress`);
   useAnnouncement(progressText);
 
   return (
@@ -60,6 +62,7 @@ export function AnalyzingState({ scan }) {
             {progressText}
           </AppText>
         </View>
+        {Boolean(typedText) && <AppText variant="mono">{typedText}</AppText>}
         {SKELETON_WIDTHS.map((width) => (
           <View key={width} style={[styles.skeleton, { width, backgroundColor: colors.control }]} />
         ))}

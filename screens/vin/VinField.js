@@ -13,6 +13,8 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useToast } from '../../hooks/useToast';
 import { Caption } from '../result/ai/Caption';
 
+/** Keeps all 17 characters visible on a 390-point screen. */
+const MAX_VIN_FONT_SCALE = 1.5;
 const ERROR_MESSAGE_KEYS = {
   [VinError.INVALID_CHARACTER]: 'vehicle.vin.invalidCharacter',
   [VinError.INVALID_LENGTH]: 'vehicle.vin.invalidLength',
@@ -48,6 +50,7 @@ export function VinField({ vinInput, autoFocus, onScan }) {
         onBlur={finishEditing}
         autoFocus={autoFocus}
         autoCapitalize="characters"
+        maxFontSizeMultiplier={MAX_VIN_FONT_SCALE}
         autoComplete="off"
         autoCorrect={false}
         spellCheck={false}
@@ -73,7 +76,9 @@ export function VinField({ vinInput, autoFocus, onScan }) {
               />
             </BadgeRow>
           ) : (
-            <Caption text={t('vehicle.vin.characterCount', counts)} />
+            <Caption
+              text={t(text === '' ? 'vehicle.vin.emptyHint' : 'vehicle.vin.characterCount', counts)}
+            />
           )}
         </View>
         <TextButton label={t('vehicle.vin.paste')} onPress={pasteText} />

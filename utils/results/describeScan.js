@@ -1,6 +1,7 @@
 import { MODES } from '../../constants/modes.js';
+import { LOW_CONFIDENCE_THRESHOLD } from '../../constants/scans.js';
 import { getExtractedText } from '../scans/getExtractedText.js';
-import { joinDetails } from '../text/joinText.js';
+import { joinDetails, joinParagraphs } from '../text/joinText.js';
 import { barcodeResult } from './barcode.js';
 import { colorResult } from './color.js';
 import { documentResult } from './document.js';
@@ -47,7 +48,9 @@ export function getScanSearchText(scan) {
 
 /** Empty for a scan that has no text to copy or share. */
 export function getScanShareText(scan, t) {
-  return (hasScanContent(scan) && DESCRIBERS[scan.mode].getShareText?.(scan, t)) || '';
+  const text = (hasScanContent(scan) && DESCRIBERS[scan.mode].getShareText?.(scan, t)) || '';
+  const isGuess = text !== '' && scan.result?.confidence < LOW_CONFIDENCE_THRESHOLD;
+  return isGuess ? joinParagraphs([t('result.lowConfidence'), text]) : text;
 }
 
 export function getScanIcon(scan) {

@@ -34,8 +34,14 @@ export function getSpecRows({ make, model, yearRange, specs, vinDecode }, t) {
   return [...identityRows.filter((row) => row.value), ...specs];
 }
 
-export function formatYearAndBody({ yearRange, vinDecode }) {
-  return joinDetails([vinDecode?.facts.modelYear ?? yearRange, vinDecode?.facts.bodyStyle]);
+/** A decoded vehicle's year is certain only when vPIC confirms it. */
+export function formatYearAndBody({ yearRange, vinDecode }, t) {
+  if (!vinDecode) {
+    return yearRange;
+  }
+  const { modelYear, bodyStyle } = vinDecode.facts;
+  const estimate = yearRange && t('vehicle.estimatedYear', { year: yearRange });
+  return joinDetails([modelYear ?? estimate, bodyStyle]);
 }
 
 export function createPartSearchQuery({ make, model, yearRange, vinDecode }, part) {
@@ -47,9 +53,9 @@ function formatRow({ key, value }) {
 }
 
 export const vehicleResult = {
-  getSubtitle({ result }) {
+  getSubtitle({ result }, t) {
     const { payload } = result;
-    return joinDetails([formatYearAndBody(payload), payload.vinDecode?.vin]) || result.summary;
+    return joinDetails([formatYearAndBody(payload, t), payload.vinDecode?.vin]) || result.summary;
   },
 
   getSearchText({ result }) {
@@ -69,7 +75,7 @@ export const vehicleResult = {
     const { history, parts, vinDecode } = result.payload;
     const formatUnverifiedHeading = (key) => `${t(key)} (${t('vehicle.unverified')})`;
     return joinParagraphs([
-      joinLines([result.label, formatYearAndBody(result.payload)]),
+      joinLines([result.label, formatYearAndBody(result.payload, t)]),
       vinDecode && formatRow({ key: t('vehicle.vin.label'), value: vinDecode.vin }),
       vinDecode?.checksumValid === false && t('vehicle.vin.checkDigitWarning'),
       formatBulletList(

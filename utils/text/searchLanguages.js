@@ -1,11 +1,5 @@
 import { LANGUAGES } from '../../functions/shared/languages.js';
-
-function foldText(text) {
-  return text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase();
-}
+import { foldText } from '../search/foldText.js';
 
 /** The languages with `query` in any of their names, sorted by their name in `appLanguage`. */
 export function searchLanguages(query, appLanguage) {

@@ -1,4 +1,4 @@
-import { screen } from 'expo-router/testing-library';
+import { fireEvent, screen } from 'expo-router/testing-library';
 import { ErrorCode } from '../../../functions/shared/errorCodes';
 import { AppError } from '../../../utils/AppError';
 import { createFormula } from '../../support/analysisResults';
@@ -57,3 +57,21 @@ test('keeps a correction whose analysis failed', async () => {
 
   expect(screen.getByLabelText('Problem')).toHaveDisplayValue('2x = 8');
 });
+
+test.each([
+  ['shrinks to fit', 15, 0],
+  ['is too wide to shrink', 60, 1],
+])(
+  'shows the scroll hint only when needed: a formula that %s',
+  async (_description, widthEm, expectedCount) => {
+    await renderAiResult('math', { payload: { problem: createFormula('wide', { widthEm }) } });
+
+    fireEvent(screen.getByRole('img', { name: 'wide' }), 'layout', {
+      nativeEvent: { layout: { width: 500 } },
+    });
+
+    expect(screen.queryAllByText(/^Swipe/, { includeHiddenElements: true })).toHaveLength(
+      expectedCount,
+    );
+  },
+);

@@ -1,4 +1,4 @@
-import { screen } from 'expo-router/testing-library';
+import { act, screen } from 'expo-router/testing-library';
 import { pressButton } from '../../support/userActions';
 import { renderAiResult } from '../../support/renderAiResult';
 
@@ -26,7 +26,7 @@ test('field report 23: re-analyzes an identification', async () => {
 
 test('field report 23: deletes an identification offline', async () => {
   const { services, getScan } = await renderAiResult('nature');
-  services.connectivity.setOnline(false);
+  act(() => services.connectivity.setOnline(false));
 
   await pressButton('More actions');
   await pressButton('Delete');
@@ -47,4 +47,15 @@ test('omits the look-alikes section when there are none', async () => {
   await renderAiResult('nature', { payload: { lookAlikes: [] } });
 
   expect(screen.queryByRole('heading', { name: 'Look-alikes' })).toBeNull();
+});
+
+test('marks the shared text of a guess as a guess', async () => {
+  const { services } = await renderAiResult('nature', { confidence: 0.3 });
+
+  await pressButton('More actions');
+  await pressButton('Share as text');
+
+  expect(services.sharing.shareText).toHaveBeenCalledWith(
+    expect.stringMatching(/^This is only a guess/),
+  );
 });

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { ErrorCode } from '../../../functions/shared/errorCodes';
 import { MAX_TRANSLATION_CHARACTERS } from '../../../functions/shared/limits';
 import { AppError } from '../../../utils/AppError';
@@ -31,6 +31,16 @@ describe('editing', () => {
     await editText('Closed on Sundays');
 
     expect(getScan()).toMatchObject({ hasUserEdits: true, result: { text: 'Closed on Sundays' } });
+  });
+
+  test('asks before an unsaved edit is discarded', async () => {
+    const { services } = await renderAiResult('ocr');
+    rejectNextWrite(services);
+    await editText('Closed on Sundays');
+
+    await pressButton('Close');
+
+    expect(screen.getByRole('button', { name: 'Discard' })).toBeOnTheScreen();
   });
 
   test('keeps an edit that storage refused, and saves it on request', async () => {
@@ -115,7 +125,7 @@ describe('translation', () => {
 
   test('says that translating needs a connection', async () => {
     const { services } = await renderAiResult('ocr');
-    services.connectivity.setOnline(false);
+    act(() => services.connectivity.setOnline(false));
 
     await pressButton('Translate');
 

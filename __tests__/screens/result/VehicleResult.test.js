@@ -61,3 +61,13 @@ test('does not offer to decode the VIN that is already decoded', async () => {
 
   expect(screen.queryByRole('button', { name: 'Decode VIN' })).toBeNull();
 });
+
+test('marks a model year that vPIC did not confirm as an estimate', async () => {
+  const facts = { ...vinDecode.facts, modelYear: null };
+
+  await renderAiResult('vehicle', {
+    payload: { yearRange: '1986', vinDecode: createVinDecode({ facts }) },
+  });
+
+  expect(screen.getByText('1986 (estimated) · Coupe')).toBeOnTheScreen();
+});

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { fillField, pressButton } from '../../support/userActions';
 import { advanceTimers, renderApp } from '../../support/renderApp';
 
@@ -79,9 +79,17 @@ test('creates one scan on a double tap', async () => {
 
 test('keeps a VIN that is entered offline as a draft', async () => {
   const { services } = await renderWithText(VIN);
-  services.connectivity.setOnline(false);
+  act(() => services.connectivity.setOnline(false));
 
   await pressButton('Decode VIN');
 
   expect(screen.getByText('Analyze when online')).toBeOnTheScreen();
+});
+
+test('asks before a typed VIN is discarded', async () => {
+  await renderWithText('1HGCM8');
+
+  await pressButton('Close');
+
+  expect(screen.getByText('Discard this VIN?')).toBeOnTheScreen();
 });

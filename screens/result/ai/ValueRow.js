@@ -2,14 +2,14 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { SPACING } from '../../../constants/tokens';
 
-/** A table row whose value matters more than its label. A long value wraps below the label. */
+/** A table row whose value matters more than its label. A long label pushes it down a line. */
 export function ValueRow({ label, value }) {
   return (
     <View accessible style={styles.row}>
-      <AppText color="secondaryText" style={styles.text}>
+      <AppText color="secondaryText" style={styles.label}>
         {label}
       </AppText>
-      <AppText variant="bodyMedium" style={styles.text}>
+      <AppText variant="bodyMedium" style={styles.value}>
         {value}
       </AppText>
     </View>
@@ -21,10 +21,11 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
+
     columnGap: SPACING.screen,
     paddingHorizontal: SPACING.screen,
     paddingVertical: SPACING.md,
   },
-  text: { flexShrink: 1 },
+  label: { flexShrink: 1 },
+  value: { flexGrow: 1, flexBasis: '45%', textAlign: 'right' },
 });

@@ -3,6 +3,7 @@ import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
 import { Touchable } from '../../../components/Touchable';
 import { SIZES, SPACING } from '../../../constants/tokens';
+import { FONTS } from '../../../constants/typography';
 import { formatIngredient } from '../../../utils/results/food';
 
 export function IngredientRow({ ingredient, isChecked, onToggle }) {
@@ -21,10 +22,10 @@ export function IngredientRow({ ingredient, isChecked, onToggle }) {
         color={isChecked ? 'accent' : 'secondaryText'}
       />
       <AppText color={textColor} style={[styles.name, isChecked && styles.checkedName]}>
+        {Boolean(ingredient.amount) && (
+          <AppText color={textColor} style={styles.amount}>{`${ingredient.amount} `}</AppText>
+        )}
         {ingredient.name}
-      </AppText>
-      <AppText variant="bodyMedium" color={textColor} style={styles.amount}>
-        {ingredient.amount}
       </AppText>
     </Touchable>
   );
@@ -41,5 +42,5 @@ const styles = StyleSheet.create({
   },
   name: { flex: 1 },
   checkedName: { textDecorationLine: 'line-through' },
-  amount: { maxWidth: '40%', textAlign: 'right' },
+  amount: { fontFamily: FONTS.semibold },
 });

@@ -1,3 +1,5 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SvgXml } from 'react-native-svg';
 import { AppText } from '../../../components/AppText';
@@ -5,41 +7,52 @@ import { SPACING } from '../../../constants/tokens';
 import { MAX_FONT_SCALE } from '../../../constants/typography';
 import { useTheme } from '../../../contexts/ThemeContext';
 
+const MIN_FONT_SIZE = 16;
 /** The server's SVG has only paths. One from an imported archive could load a remote image. */
 const EXTERNAL_REFERENCE = /href/i;
 
-/** A typeset formula that scrolls when it is wider than its parent, or its plain text without SVG. */
+/**
+ * A typeset formula, or its plain text when it has no SVG. A wide one shrinks to MIN_FONT_SIZE and
+ * then scrolls, with a hint, since a clipped formula reads as a different one.
+ */
 export function Formula({ formula, fontSize }) {
+  const { t } = useTranslation();
   const { colors } = useTheme();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const [availableWidth, setAvailableWidth] = useState(Infinity);
   const { text, svg, widthEm, heightEm } = formula;
   const plainText = <AppText variant="mono">{text}</AppText>;
   if (!svg || EXTERNAL_REFERENCE.test(svg)) {
     return plainText;
   }
 
-  const pointsPerEm = fontSize * Math.min(fontScale, MAX_FONT_SCALE);
+  const fittingFontSize = availableWidth / widthEm / fontScale;
+  const isOverflowing = fittingFontSize < MIN_FONT_SIZE;
+  const pointsPerEm = fontScale * Math.max(MIN_FONT_SIZE, Math.min(fontSize, fittingFontSize));
+
   return (
-    <ScrollView
-      horizontal
-      persistentScrollbar
-      style={styles.scroller}
-      contentContainerStyle={styles.content}
-    >
-      <View accessible role="img" aria-label={text}>
-        <SvgXml
-          xml={svg}
-          width={widthEm * pointsPerEm}
-          height={heightEm * pointsPerEm}
-          color={colors.text}
-          fallback={plainText}
-        />
-      </View>
-    </ScrollView>
+    <View onLayout={({ nativeEvent }) => setAvailableWidth(nativeEvent.layout.width)}>
+      <ScrollView horizontal scrollEnabled={isOverflowing} contentContainerStyle={styles.content}>
+        <View accessible role="img" aria-label={text}>
+          <SvgXml
+            xml={svg}
+            width={widthEm * pointsPerEm}
+            height={heightEm * pointsPerEm}
+            color={colors.text}
+            fallback={plainText}
+          />
+        </View>
+      </ScrollView>
+      {isOverflowing && (
+        <AppText aria-hidden variant="caption" color="secondaryText" style={styles.hint}>
+          {t('math.scrollHint')}
+        </AppText>
+      )}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  scroller: { flexGrow: 0 },
   content: { paddingVertical: SPACING.xs },
+  hint: { textAlign: 'right' },
 });

@@ -59,6 +59,7 @@ export function MathResult({ scan }) {
           icon="alert-circle"
           title={t('math.failedTitle')}
           message={t('math.failedMessage')}
+          actions={[{ label: t('math.reviewProblem'), onPress: correctProblem }]}
         />
       )}
       <ListSection title={t('math.concept')}>

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card } from '../../../components/Card';
 import { Notice } from '../../../components/Notice';
+import { Section } from '../../../components/Section';
 import { TextField } from '../../../components/TextField';
 import { SPACING } from '../../../constants/tokens';
 import { getLanguage } from '../../../functions/shared/languages';
@@ -11,6 +12,7 @@ import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
 import { getErrorMessage } from '../../../utils/getErrorMessage';
 import { isTranslationStale } from '../../../utils/results/ocr';
 import { joinDetails } from '../../../utils/text/joinText';
+import { Caption } from '../ai/Caption';
 import { ResultHeading } from '../ai/ResultHeading';
 import { SourcePhotos } from '../ai/SourcePhotos';
 import { TextActions } from './TextActions';
@@ -42,31 +44,33 @@ export function OcrResult({ scan }) {
   return (
     <>
       <ResultHeading scan={scan} subtitle={subtitle} />
-      <Card style={styles.card}>
-        <TextField
-          label={t('ocr.text')}
-          isLabelHidden
-          placeholder={t('ocr.placeholder')}
-          multiline
-          value={text}
-          onChangeText={editor.changeText}
-          style={styles.editor}
-        />
-        {saveError && (
-          <Notice
-            tone="error"
-            icon="alert-circle-outline"
-            title={t('ocr.saveFailedTitle')}
-            message={getErrorMessage(saveError, t)}
-            actions={[{ label: t('ocr.saveAgain'), onPress: editor.saveText }]}
+      <Section title={t('ocr.text')} accessory={<Caption text={t('ocr.editHint')} />}>
+        <Card style={styles.card}>
+          <TextField
+            label={t('ocr.text')}
+            isLabelHidden
+            placeholder={t('ocr.placeholder')}
+            multiline
+            value={text}
+            onChangeText={editor.changeText}
+            style={styles.editor}
           />
-        )}
-        <TextActions
-          scanId={scan.id}
-          content={{ title: scan.title, text, languageCode: sourceLang }}
-          labelKey="ocr.original"
-        />
-      </Card>
+          {saveError && (
+            <Notice
+              tone="error"
+              icon="alert-circle-outline"
+              title={t('ocr.saveFailedTitle')}
+              message={getErrorMessage(saveError, t)}
+              actions={[{ label: t('ocr.saveAgain'), onPress: editor.saveText }]}
+            />
+          )}
+          <TextActions
+            scanId={scan.id}
+            content={{ title: scan.title, text, languageCode: sourceLang }}
+            labelKey="ocr.original"
+          />
+        </Card>
+      </Section>
       <TranslationControls scan={scan} editor={editor} />
       {Boolean(translatedText) && (
         <TranslatedText scan={scan} isStale={isTranslationStale(scan.result, text)} />
@@ -78,5 +82,5 @@ export function OcrResult({ scan }) {
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.sm, padding: SPACING.md },
-  editor: { minHeight: 200, maxHeight: 280, lineHeight: 22 },
+  editor: { height: 248, lineHeight: 22 },
 });

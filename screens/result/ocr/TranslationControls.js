@@ -10,7 +10,7 @@ import { useStores } from '../../../contexts/StoresContext';
 import { useTheme } from '../../../contexts/ThemeContext';
 import { getLanguage } from '../../../functions/shared/languages';
 import { useDialogs } from '../../../hooks/useDialogs';
-import { getDefaultTargetLang } from '../../../utils/results/ocr';
+import { getDefaultTargetLang, isTranslationStale } from '../../../utils/results/ocr';
 import { Footnote } from '../ai/Footnote';
 import { LanguagePicker } from './LanguagePicker';
 import { TranslationError } from './TranslationError';
@@ -25,6 +25,9 @@ export function TranslationControls({ scan, editor }) {
   const targetLang = savedTargetLang ?? getDefaultTargetLang(scan.result.sourceLang, i18n.language);
   const languageName = getLanguage(targetLang).names[i18n.language];
   const request = useTranslationRequest(scan, editor, targetLang);
+  const isUpToDate =
+    scan.result.targetLang === targetLang && !isTranslationStale(scan.result, editor.text);
+  const idleLabel = t(isUpToDate ? 'ocr.translateAgain' : 'ocr.translate');
 
   async function chooseLanguage() {
     const code = await showModal((close) => (
@@ -50,7 +53,8 @@ export function TranslationControls({ scan, editor }) {
       </View>
       {request.errorCode && <TranslationError errorCode={request.errorCode} />}
       <Button
-        label={t(request.isTranslating ? 'ocr.translating' : 'ocr.translate')}
+        label={request.isTranslating ? t('ocr.translating') : idleLabel}
+        variant={isUpToDate ? 'secondary' : 'primary'}
         isBusy={request.isTranslating}
         onPress={request.translateText}
       />

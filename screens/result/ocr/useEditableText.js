@@ -8,16 +8,17 @@ import { replaceText } from '../../../utils/results/ocr';
  */
 export function useEditableText(scan) {
   const { scans } = useStores();
-  const [text, setText] = useState(scan.result.text);
+  const [draft, setDraft] = useState(null);
   const [saveError, setSaveError] = useState(null);
-  const draftRef = useRef(text);
+  const draftRef = useRef(null);
 
   /** Resolves to whether the newest draft is saved. */
   async function saveText() {
     try {
-      await scans.updateScan(scan.id, (current) =>
-        current.result.text === draftRef.current ? null : replaceText(current, draftRef.current),
-      );
+      await scans.updateScan(scan.id, (current) => {
+        const text = draftRef.current ?? current.result.text;
+        return text === current.result.text ? null : replaceText(current, text);
+      });
       setSaveError(null);
       return true;
     } catch (error) {
@@ -28,9 +29,9 @@ export function useEditableText(scan) {
 
   function changeText(nextText) {
     draftRef.current = nextText;
-    setText(nextText);
+    setDraft(nextText);
     saveText();
   }
 
-  return { text, saveError, changeText, saveText };
+  return { text: draft ?? scan.result.text, saveError, changeText, saveText };
 }

@@ -18,6 +18,9 @@ export function createGuideStyles(colors) {
     heading4: minorHeading,
     heading5: minorHeading,
     heading6: minorHeading,
+    // An empty entry replaces the library's default style.
+    paragraph: {},
+    link: {},
     strong: { fontFamily: FONTS.semibold },
     em: { fontStyle: 'italic' },
     s: { textDecorationLine: 'line-through' },

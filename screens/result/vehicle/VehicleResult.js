@@ -34,7 +34,7 @@ export function VehicleResult({ scan }) {
     <>
       <ResultPhoto scan={scan} />
       {vinDecode ? (
-        <ResultHeading scan={scan} subtitle={formatYearAndBody(payload)} />
+        <ResultHeading scan={scan} subtitle={formatYearAndBody(payload, t)} />
       ) : (
         <ResultHeading scan={scan} subtitle={payload.yearRange} summary={summary}>
           <ConfidenceBadge confidence={confidence} />
