@@ -82,3 +82,6 @@ const styles = StyleSheet.create({
   titles: { flexShrink: 1 },
   value: { flexShrink: 1 },
 });
+
+/** For a row of a ListGroup that lays out its own content. */
+export const LIST_ROW_STYLE = styles.row;

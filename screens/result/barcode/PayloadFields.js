@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
 import { ListGroup } from '../../../components/ListGroup';
+import { LIST_ROW_STYLE } from '../../../components/ListRow';
 import { Section } from '../../../components/Section';
 import { Touchable } from '../../../components/Touchable';
-import { SIZES, SPACING } from '../../../constants/tokens';
 import { useShare } from '../../../hooks/useShare';
 import { revealUnprintable } from '../../../utils/barcode/describeBarcode';
 import { listPayloadFields } from '../../../utils/barcode/listPayloadFields';
@@ -21,7 +21,7 @@ function FieldRow({ name, value, action, isActionSubtle }) {
     <Touchable
       aria-label={t('barcode.actions.fieldAction', { label, value, action: action.label })}
       onPress={() => action.run(value)}
-      style={styles.row}
+      style={LIST_ROW_STYLE}
     >
       <View style={styles.texts}>
         <AppText variant="footnote" color="secondaryText">
@@ -70,13 +70,5 @@ export function PayloadFields({ payload, isPasswordVisible, onTogglePassword }) 
 }
 
 const styles = StyleSheet.create({
-  row: {
-    minHeight: SIZES.row,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.screen,
-    paddingVertical: 10,
-  },
   texts: { flex: 1 },
 });

@@ -44,12 +44,13 @@ function readBracketedElements(text) {
 
 /** Converts YYMMDD to an ISO date. Day 00 means the whole month, and gives YYYY-MM. */
 function parseDate(digits = '') {
-  const match = /^(\d\d)(0[1-9]|1[0-2])([0-2]\d|3[01])$/.exec(digits);
+  const match = /^(\d\d)(0[1-9]|1[0-2])(\d\d)$/.exec(digits);
   if (!match) {
     return null;
   }
   const [, year, month, day] = match;
-  return day === '00' ? `20${year}-${month}` : `20${year}-${month}-${day}`;
+  const isoDate = day === '00' ? `20${year}-${month}` : `20${year}-${month}-${day}`;
+  return Number.isNaN(Date.parse(isoDate)) ? null : isoDate;
 }
 
 function getProductFields(elements) {
