@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SIZES, SPACING } from '../constants/tokens';
 import { useServices } from '../contexts/ServicesContext';
+import { useIsLargeType } from '../hooks/useIsLargeType';
 import { getScanSubtitle } from '../utils/results/describeScan';
 import { getScanBadge } from '../utils/scans/getScanBadge';
 import { AppText } from './AppText';
@@ -14,6 +15,8 @@ import { Touchable } from './Touchable';
 export function ScanRow({ scan, timeLabel, leading, children, ...touchableProps }) {
   const { t } = useTranslation();
   const { clock } = useServices();
+  const isLargeType = useIsLargeType();
+  const lineCount = isLargeType ? 2 : 1;
   const badge = getScanBadge(scan, { now: clock.now(), t });
   const subtitle = getScanSubtitle(scan, t);
   const labelParts = [
@@ -34,19 +37,21 @@ export function ScanRow({ scan, timeLabel, leading, children, ...touchableProps 
       <ScanThumbnail scan={scan} />
       <View style={styles.texts}>
         <View style={styles.line}>
-          <AppText variant="bodyMedium" numberOfLines={1} style={styles.title}>
+          <AppText variant="bodyMedium" numberOfLines={lineCount} style={styles.title}>
             {scan.title}
           </AppText>
           {scan.favorite && <Icon name="star" size={15} color="warningText" />}
-          <AppText variant="caption" color="secondaryText">
-            {timeLabel}
-          </AppText>
+          {!isLargeType && (
+            <AppText variant="caption" color="secondaryText">
+              {timeLabel}
+            </AppText>
+          )}
         </View>
         <View style={[styles.line, styles.details]}>
           <AppText
             variant="caption"
             color="secondaryText"
-            numberOfLines={1}
+            numberOfLines={lineCount}
             style={styles.subtitle}
           >
             {subtitle}

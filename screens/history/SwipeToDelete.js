@@ -1,5 +1,5 @@
-import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useRef, useState } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { SwipeRow } from 'react-native-swipe-list-view';
 import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
@@ -11,9 +11,11 @@ const BUTTON_WIDTH = 80;
 export function SwipeToDelete({ label, isEnabled, onDelete, children }) {
   const { colors } = useTheme();
   const [isRevealed, setIsRevealed] = useState(false);
+  const rowRef = useRef(null);
 
   return (
     <SwipeRow
+      ref={rowRef}
       rightOpenValue={-BUTTON_WIDTH}
       disableRightSwipe
       disableLeftSwipe={!isEnabled}
@@ -31,7 +33,17 @@ export function SwipeToDelete({ label, isEnabled, onDelete, children }) {
           </Touchable>
         )}
       </View>
-      <View style={{ backgroundColor: colors.card }}>{children}</View>
+      <View style={{ backgroundColor: colors.card }}>
+        {children}
+        {isRevealed && (
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            onPress={() => rowRef.current.closeRow()}
+            style={StyleSheet.absoluteFill}
+          />
+        )}
+      </View>
     </SwipeRow>
   );
 }

@@ -1,16 +1,15 @@
 import { useRouter } from 'expo-router';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { MODE_IDS } from '../../constants/modes';
 import { SPACING } from '../../constants/tokens';
+import { useIsLargeType } from '../../hooks/useIsLargeType';
 import { BarcodeTile, DocumentTile, ToolTile } from './ToolTiles';
 
 const SMALL_TILE_MODES = MODE_IDS.filter((mode) => mode !== 'document' && mode !== 'barcode');
-const LARGE_TYPE_FONT_SCALE = 1.3;
 
 export function ToolGrid() {
   const router = useRouter();
-  const { fontScale } = useWindowDimensions();
-  const columnStyle = fontScale > LARGE_TYPE_FONT_SCALE ? styles.halfWidth : styles.quarterWidth;
+  const columnStyle = useIsLargeType() ? styles.halfWidth : styles.quarterWidth;
   const openCamera = (mode) => router.navigate(`/camera?mode=${mode}`);
 
   return (

@@ -18,7 +18,7 @@ function TileCaption({ mode, titleColor, subtitleColor }) {
       <AppText variant="header" color={titleColor} maxFontSizeMultiplier={1.3}>
         {t(`home.tiles.${mode}.title`)}
       </AppText>
-      <AppText variant="caption" color={subtitleColor}>
+      <AppText variant="caption" color={subtitleColor} maxFontSizeMultiplier={1.5}>
         {t(`home.tiles.${mode}.subtitle`)}
       </AppText>
     </View>
