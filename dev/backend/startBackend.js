@@ -39,11 +39,10 @@ export async function startBackend({
     servers.push(
       await startEmulators({ host, ports, dataDirectory, functionsSource, environment }),
     );
-    await accountServers.seed();
-    // After the seed, which resets the passwords of the test logins and so revokes their sessions.
     if (dataDirectory) {
       await restoreSessions({ ports, dataDirectory });
     }
+    await accountServers.seed();
   } catch (error) {
     await stop();
     throw error;
