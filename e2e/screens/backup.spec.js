@@ -1,6 +1,7 @@
 import {
   createPremiumUserWithScan,
   openBackupOnEmptyApp,
+  openBackupWithConflict,
   pressBackupToggle,
   pressRestore,
 } from '../support/backup.js';
@@ -46,6 +47,12 @@ test('Backup status', async ({ page, devServer }) => {
 
   await setDevSettings(page, { isOffline: false, mediaStorageBehavior: 'normal' });
   await captureStateWithText(page, 'backup-done', 'Everything is backed up');
+
+  await openBackupWithConflict(page);
+  await captureStateWithText(page, 'backup-conflict', /2 items from this phone/);
+
+  await signInAsNewUser(page, devServer, { plan: 'premium' });
+  await captureStateWithText(page, 'backup-other-account', /belong to another account/);
 });
 
 test('Restore', async ({ page, devServer }) => {
@@ -59,7 +66,11 @@ test('Restore', async ({ page, devServer }) => {
   await pressRestore(page);
   await captureStateWithText(page, 'backup-restore-running', 'Restoring: 0 of 1');
 
+  await pressButton(page, 'Cancel');
+  await captureStateWithText(page, 'backup-restore-cancelled', 'Restore cancelled');
+
   await setDevSettings(page, { mediaStorageBehavior: 'error' });
+  await pressButton(page, 'Retry');
   await captureStateWithText(page, 'backup-restore-failed', "Restore didn't finish");
 
   await setDevSettings(page, { mediaStorageBehavior: 'normal' });

@@ -30,3 +30,16 @@ export async function openBackupOnEmptyApp(page) {
   });
   await openApp(page, '/backup');
 }
+
+/** Makes the app a second phone that holds its own version of the scan, and opens Backup. */
+export async function openBackupWithConflict(page) {
+  await page.evaluate(async () => {
+    const { keyValueStorage } = window.kenletDev.services;
+    const keys = await keyValueStorage.getAllKeys();
+    const scanKey = keys.find((key) => key.startsWith('scan:'));
+    const scan = JSON.parse(await keyValueStorage.getItem(scanKey));
+    await keyValueStorage.setItem(scanKey, JSON.stringify({ ...scan, title: 'Second version' }));
+    await keyValueStorage.multiRemove(keys.filter((key) => key.startsWith('backup:')));
+  });
+  await openApp(page, '/backup');
+}

@@ -29,10 +29,10 @@ const EXPLAINED_ERROR_CODES = [ErrorCode.STORAGE_FULL, ErrorCode.FILE_MISSING];
 
 function useStatusMessage(status, { errorCode, pendingCount, syncedCount, lastSyncedAt }) {
   const { t } = useTranslation();
-  const { formatDateTime } = useDateFormats();
+  const { formatTimeOrDay } = useDateFormats();
 
   if (status === 'synced') {
-    const date = formatDateTime(lastSyncedAt);
+    const date = formatTimeOrDay(lastSyncedAt);
     return t('backup.status.synced.message', { count: syncedCount, date });
   }
   if (status === 'failed' && EXPLAINED_ERROR_CODES.includes(errorCode)) {

@@ -39,6 +39,7 @@ export function BackupToggle() {
         value={isEnabled}
         trackColor={{ false: colors.paperLine, true: colors.accent }}
         thumbColor={colors.onFill}
+        activeThumbColor={colors.onFill}
       />
     </View>
   );

@@ -27,17 +27,12 @@ export function RestoreSection() {
   const { t } = useTranslation();
   const { backup } = useStores();
   const restore = useStore(backup, (state) => state.restore);
+  const isRunning = restore?.status === 'running';
 
-  if (restore?.status === 'running') {
-    return (
-      <Section title={t('backup.restore.section')}>
-        <RestoreProgress {...restore} onCancel={backup.cancelRestore} />
-      </Section>
-    );
-  }
+  // Progress and outcome take the row's place, where the user is already looking.
   return (
-    <>
-      <Section title={t('backup.restore.section')}>
+    <Section title={t('backup.restore.section')}>
+      {!restore && (
         <ListGroup>
           <ListRow
             icon="cloud-download-outline"
@@ -46,8 +41,9 @@ export function RestoreSection() {
             onPress={backup.restoreBackup}
           />
         </ListGroup>
-      </Section>
-      {restore && <RestoreOutcome restore={restore} />}
-    </>
+      )}
+      {isRunning && <RestoreProgress {...restore} onCancel={backup.cancelRestore} />}
+      {restore && !isRunning && <RestoreOutcome restore={restore} />}
+    </Section>
   );
 }
