@@ -29,7 +29,7 @@ test('acceptance check 1: two captured pages become one scan with a 2-page PDF',
 
   await page.getByRole('tab', { name: 'History' }).click();
 
-  const rows = page.getByRole('button', { name: /^Scan .*PDF · 2 pages/ });
+  const rows = page.getByRole('button', { name: /^Scan .*Document · 2 pages/ });
   await expect(rows).toHaveCount(1);
   await rows.click();
   const pdfPages = await readSharedPdfPages(page);

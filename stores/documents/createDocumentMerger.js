@@ -1,13 +1,7 @@
 import { MAX_DOCUMENT_PAGE_COUNT, MAX_TITLE_CHARACTERS } from '../../functions/shared/limits.js';
 import { getScanFilePaths } from '../../utils/scans/scanFilePaths.js';
+import { splitIntoChunks } from '../../utils/splitIntoChunks.js';
 import { truncateText } from '../../utils/truncateText.js';
-
-function splitIntoParts(pages) {
-  const partCount = Math.ceil(pages.length / MAX_DOCUMENT_PAGE_COUNT);
-  return Array.from({ length: partCount }, (_value, index) =>
-    pages.slice(index * MAX_DOCUMENT_PAGE_COUNT, (index + 1) * MAX_DOCUMENT_PAGE_COUNT),
-  );
-}
 
 function createPartTitle(title, partIndex, partCount) {
   const suffix = partCount > 1 ? ` (${partIndex + 1}/${partCount})` : '';
@@ -35,7 +29,7 @@ export function createDocumentMerger({ services, scans, writePdf, removeScans })
   async function mergeDocuments(scanIds, { title, onProgress, signal } = {}) {
     const sources = scanIds.map((scanId) => scans.getScan(scanId)).filter((scan) => scan?.pages);
     const allPages = sources.flatMap((source) => source.pages);
-    const parts = splitIntoParts(allPages);
+    const parts = splitIntoChunks(allPages, MAX_DOCUMENT_PAGE_COUNT);
     const mergedScans = [];
     try {
       for (const [partIndex, pages] of parts.entries()) {

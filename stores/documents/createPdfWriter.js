@@ -1,15 +1,12 @@
-import { ErrorCode } from '../../functions/shared/errorCodes.js';
-import { AppError } from '../../utils/AppError.js';
 import { createPdf } from '../../utils/document/createPdf.js';
 import { getSavedFields } from '../../utils/document/documentRecord.js';
 import { renderPage } from '../../utils/document/renderPage.js';
+import { throwIfCancelled } from '../../utils/throwIfCancelled.js';
 import { yieldToEventLoop } from '../../utils/yieldToEventLoop.js';
 
 async function yieldOrCancel(signal) {
   await yieldToEventLoop();
-  if (signal?.aborted) {
-    throw new AppError(ErrorCode.CANCELLED, 'signal aborted the PDF');
-  }
+  throwIfCancelled(signal);
 }
 
 export function createPdfWriter({ services, scans }) {

@@ -1,10 +1,17 @@
-import { getEditablePages } from '../document/documentRecord.js';
+import { getEditablePages, getPdfFile } from '../document/documentRecord.js';
+import { formatByteCount } from '../formatByteCount.js';
 import { getExtractedText } from '../scans/getExtractedText.js';
+import { joinDetails } from '../text/joinText.js';
 
 function getSubtitle(scan, t) {
-  return scan.pages
-    ? t('document.pdfPageCount', { count: scan.pages.length })
-    : t('document.unfinishedPageCount', { count: getEditablePages(scan).length });
+  const pdfFile = getPdfFile(scan);
+  if (!pdfFile) {
+    return t('document.unfinishedPageCount', { count: getEditablePages(scan).length });
+  }
+  return joinDetails([
+    t('document.pageCount', { count: scan.pages.length }),
+    formatByteCount(pdfFile.byteCount, t),
+  ]);
 }
 
 export const documentResult = {
