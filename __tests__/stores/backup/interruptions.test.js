@@ -1,56 +1,17 @@
 import fc from 'fast-check';
-import { ErrorCode } from '../../../functions/shared/errorCodes';
-import { AppError } from '../../../utils/AppError';
 import {
   createFakeCloud,
   describeScans,
   listTitles,
   saveScan,
 } from '../../support/createFakeCloud';
+import { createFaultInjector, FAULT_TYPES } from '../../support/createFaultInjector';
 import { startStores } from '../../support/startStores';
 
 const SEED = 20270111;
 const SETTLE_DURATION_MS = 30_000;
-const INTERRUPTIBLE_METHODS = {
-  backend: ['getBackupRecord', 'listBackupRecords', 'commitBackupRecord'],
-  mediaStorage: ['put', 'get', 'remove'],
-  files: ['readFile', 'writeFile', 'getFileSize'],
-  keyValueStorage: ['setItem', 'removeItem'],
-};
-/** A fault strikes before or after its call takes effect; after a kill, no later call does. */
-const FAULTS = [
-  { name: 'an error', hasEffect: false, isKill: false },
-  { name: 'a lost reply', hasEffect: true, isKill: false },
-  { name: 'a kill before the call', hasEffect: false, isKill: true },
-  { name: 'a kill after the call', hasEffect: true, isKill: true },
-];
 
 const settle = () => jest.advanceTimersByTimeAsync(SETTLE_DURATION_MS);
-
-/** Returns `services` whose call number `callIndex` suffers `fault`. */
-function injectFault(services, { fault, callIndex }) {
-  const injection = { services: { ...services }, callCount: 0 };
-
-  function wrapMethod(method) {
-    return async (...parameters) => {
-      const index = injection.callCount++;
-      if (index < callIndex || (index > callIndex && !fault.isKill)) {
-        return method(...parameters);
-      }
-      if (index === callIndex && fault.hasEffect) {
-        await method(...parameters);
-      }
-      throw new AppError(ErrorCode.NETWORK_UNAVAILABLE, `Injected ${fault.name}`);
-    };
-  }
-
-  for (const [serviceName, methodNames] of Object.entries(INTERRUPTIBLE_METHODS)) {
-    const service = services[serviceName];
-    const methods = methodNames.map((name) => [name, wrapMethod(service[name])]);
-    injection.services[serviceName] = { ...service, ...Object.fromEntries(methods) };
-  }
-  return injection;
-}
 
 /** Launches the app on `services`, runs `action`, lets the queue finish and closes the app. */
 async function runSession(services, action = () => {}) {
@@ -67,6 +28,18 @@ async function runOfflineSession(services, action) {
   services.connectivity.setOnline(false);
   await runSession(services, action);
   services.connectivity.setOnline(true);
+}
+
+/** Comes online with `fault` armed. `action` is not awaited, since it never settles after a kill. */
+async function runInterruptedSession(services, fault, action = () => {}) {
+  const injector = createFaultInjector(services, fault);
+  services.connectivity.setOnline(false);
+  const phone = await runSession(injector.services, (launchedPhone) => {
+    injector.arm();
+    services.connectivity.setOnline(true);
+    action(launchedPhone);
+  });
+  return { phone, callCount: injector.state.callCount };
 }
 
 const restore = ({ stores }) => stores.backup.restoreBackup();
@@ -118,62 +91,66 @@ function expectNoRecordWithoutFiles(cloud) {
   expect(cloud.listKeys()).toEqual(expect.arrayContaining(cloud.listReferencedKeys()));
 }
 
-/** Runs `runScenario` with the fault at call 0, 1, 2… until a run makes fewer calls. */
-async function interruptEveryCall(fault, runScenario) {
-  let callIndex = 0;
-  while ((await runScenario({ fault, callIndex })).callCount > callIndex) {
-    callIndex += 1;
+/** Runs `runScenario` with the fault at call 0, 1, 2… until it resolves to a lower call count. */
+async function interruptEveryCall(faultType, runScenario) {
+  let faultIndex = 0;
+  while ((await runScenario({ faultType, faultIndex })) > faultIndex) {
+    faultIndex += 1;
   }
-  return callIndex;
+  return faultIndex;
 }
 
 beforeEach(() => jest.useFakeTimers());
 
-test.each(FAULTS)('backup loses and duplicates nothing after $name, at any call', async (fault) => {
-  const callCount = await interruptEveryCall(fault, async (interruption) => {
-    const { cloud, services } = await arrangePendingUploads();
-    const injection = injectFault(services, interruption);
+test.each(FAULT_TYPES)(
+  'backup loses and duplicates nothing after %s at any call',
+  async (faultType) => {
+    const interruptedCallCount = await interruptEveryCall(faultType, async (fault) => {
+      const { cloud, services } = await arrangePendingUploads();
 
-    await runSession(injection.services);
+      const { callCount } = await runInterruptedSession(services, fault);
 
-    expectNoRecordWithoutFiles(cloud);
-    await expectWholeBackup({ cloud, services });
-    return injection;
-  });
-
-  expect(callCount).toBeGreaterThan(40);
-});
-
-test.each(FAULTS)(
-  'restore loses and duplicates nothing after $name, at any call',
-  async (fault) => {
-    const { cloud, services: sourceServices } = await arrangePendingUploads();
-    const expectedScans = describeScans(await runSession(sourceServices));
-
-    const callCount = await interruptEveryCall(fault, async (interruption) => {
-      const services = cloud.createPhoneServices();
-      const injection = injectFault(services, interruption);
-
-      const interruptedPhone = await runSession(injection.services, restore);
-
-      expect(expectedScans).toEqual(expect.arrayContaining(describeScans(interruptedPhone)));
-      expect(describeScans(await runSession(services, restore))).toEqual(expectedScans);
-      return injection;
+      expectNoRecordWithoutFiles(cloud);
+      await expectWholeBackup({ cloud, services });
+      return callCount;
     });
 
-    expect(callCount).toBeGreaterThan(30);
+    expect(interruptedCallCount).toBeGreaterThan(40);
   },
 );
 
-test('backup loses and duplicates nothing after any sequence of interruptions', async () => {
-  const interruption = fc.record({ fault: fc.constantFrom(...FAULTS), callIndex: fc.nat(25) });
+test.each(FAULT_TYPES)(
+  'restore loses and duplicates nothing after %s at any call',
+  async (faultType) => {
+    const { cloud, services: sourceServices } = await arrangePendingUploads();
+    const expectedScans = describeScans(await runSession(sourceServices));
+
+    const interruptedCallCount = await interruptEveryCall(faultType, async (fault) => {
+      const services = cloud.createPhoneServices();
+
+      const { phone, callCount } = await runInterruptedSession(services, fault, restore);
+
+      expect(expectedScans).toEqual(expect.arrayContaining(describeScans(phone)));
+      expect(describeScans(await runSession(services, restore))).toEqual(expectedScans);
+      return callCount;
+    });
+
+    expect(interruptedCallCount).toBeGreaterThan(30);
+  },
+);
+
+test('backup loses and duplicates nothing after any sequence of faults', async () => {
+  const faultArbitrary = fc.record({
+    faultType: fc.constantFrom(...FAULT_TYPES),
+    faultIndex: fc.nat(25),
+  });
 
   await fc.assert(
-    fc.asyncProperty(fc.array(interruption, { minLength: 2 }), async (interruptions) => {
+    fc.asyncProperty(fc.array(faultArbitrary, { minLength: 2 }), async (faults) => {
       const { cloud, services } = await arrangePendingUploads();
 
-      for (const nextInterruption of interruptions) {
-        await runSession(injectFault(services, nextInterruption).services);
+      for (const fault of faults) {
+        await runInterruptedSession(services, fault);
         expectNoRecordWithoutFiles(cloud);
       }
 
