@@ -11,6 +11,9 @@ export async function runServers(startFunctions) {
     // `on`, not `once`: npm forwards Ctrl-C, and that second signal must not cut the stop short.
     for (const signal of STOP_SIGNALS) {
       process.on(signal, () => {
+        if (!isStopRequested) {
+          console.log('\nStopping…');
+        }
         isStopRequested = true;
         resolve();
       });
