@@ -52,6 +52,16 @@ test('the live value is the mean of the 5×5 pixels at the center', async ({ pag
   await expect(findHex(page, '#990066')).toBeVisible();
 });
 
+test('a double tap on the shutter saves one scan', async ({ page }) => {
+  await openColorCamera(page);
+
+  await page.getByRole('button', { name: 'Save color' }).dblclick();
+  await page.getByRole('button', { name: 'Add to palette' }).waitFor();
+
+  const keys = await page.evaluate(() => window.kenletDev.services.keyValueStorage.getAllKeys());
+  expect(keys.filter((key) => key.startsWith('scan:'))).toHaveLength(1);
+});
+
 test('the crosshair is at the center of the preview', async ({ page }) => {
   await openColorCamera(page);
 

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { UNDO_TIMEOUT_MS } from '../constants/scans';
 import { useStores } from '../contexts/StoresContext';
 import { useToast } from './useToast';
 
@@ -7,14 +6,10 @@ import { useToast } from './useToast';
 export function useDeleteScans() {
   const { t } = useTranslation();
   const { scans } = useStores();
-  const { showToast } = useToast();
+  const { showUndoToast } = useToast();
 
   return async function deleteScans(scanIds) {
     const { undo } = await scans.deleteScans(scanIds);
-    showToast(t('common.scansDeleted', { count: scanIds.length }), {
-      actionLabel: t('common.undo'),
-      onAction: undo,
-      durationMs: UNDO_TIMEOUT_MS,
-    });
+    showUndoToast(t('common.scansDeleted', { count: scanIds.length }), undo);
   };
 }

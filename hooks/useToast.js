@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { UNDO_TIMEOUT_MS } from '../constants/scans';
 import { useOverlayStore } from '../contexts/OverlayContext';
 import { useServices } from '../contexts/ServicesContext';
 import { AppError } from '../utils/AppError';
@@ -18,6 +19,14 @@ export function useToast() {
       overlayStore.showToast({ message, ...options });
     }
 
+    function showUndoToast(message, undo) {
+      showToast(message, {
+        actionLabel: t('common.undo'),
+        onAction: undo,
+        durationMs: UNDO_TIMEOUT_MS,
+      });
+    }
+
     function showError(error) {
       if (!(error instanceof AppError)) {
         crashReporter.reportError(error);
@@ -25,6 +34,6 @@ export function useToast() {
       showToast(getErrorMessage(error, t), { durationMs: ERROR_DURATION_MS });
     }
 
-    return { showToast, showError };
+    return { showToast, showUndoToast, showError };
   }, [crashReporter, overlayStore, t]);
 }

@@ -17,15 +17,14 @@ export const CollectedCodeRow = memo(function CollectedCodeRow({ scan }) {
   const { colors } = useTheme();
   const router = useRouter();
   const { barcodeCollection, scans } = useStores();
-  const { showToast } = useToast();
+  const { showUndoToast } = useToast();
   const { id, title, collection } = scan;
 
   async function removeFromList() {
     await scans.updateScan(id, () => ({ collection: null }));
-    showToast(t('barcode.collection.removed'), {
-      actionLabel: t('common.undo'),
-      onAction: () => scans.updateScan(id, () => ({ collection })),
-    });
+    showUndoToast(t('barcode.collection.removed'), () =>
+      scans.updateScan(id, () => ({ collection })),
+    );
   }
 
   return (

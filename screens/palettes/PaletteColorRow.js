@@ -7,7 +7,6 @@ import { Swatch } from '../../components/color/Swatch';
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { Touchable } from '../../components/Touchable';
-import { UNDO_TIMEOUT_MS } from '../../constants/scans';
 import { RADII, SPACING } from '../../constants/tokens';
 import { useStores } from '../../contexts/StoresContext';
 import { useShare } from '../../hooks/useShare';
@@ -18,17 +17,13 @@ export const PaletteColorRow = memo(function PaletteColorRow({ paletteId, color 
   const { t } = useTranslation();
   const { palettes } = useStores();
   const { copyText } = useShare();
-  const { showToast } = useToast();
+  const { showUndoToast } = useToast();
   const { hex } = color;
   const name = getColorName(hex, t);
 
   async function removeColor() {
     const { undo } = await palettes.removeColor(paletteId, color);
-    showToast(t('color.palettes.colorRemoved'), {
-      actionLabel: t('common.undo'),
-      onAction: undo,
-      durationMs: UNDO_TIMEOUT_MS,
-    });
+    showUndoToast(t('color.palettes.colorRemoved'), undo);
   }
 
   return (

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/IconButton';
 import { ScreenHeader } from '../../components/ScreenHeader';
-import { UNDO_TIMEOUT_MS } from '../../constants/scans';
 import { useStores } from '../../contexts/StoresContext';
 import { useGoBack } from '../../hooks/useGoBack';
 import { usePaletteNamePrompt } from '../../hooks/usePaletteNamePrompt';
@@ -11,7 +10,7 @@ export function PaletteHeader({ palette, title, onDelete }) {
   const { t } = useTranslation();
   const { palettes } = useStores();
   const { promptRename } = usePaletteNamePrompt();
-  const { showToast } = useToast();
+  const { showUndoToast } = useToast();
   const goBack = useGoBack();
 
   async function renamePalette() {
@@ -24,11 +23,7 @@ export function PaletteHeader({ palette, title, onDelete }) {
   async function deletePalette() {
     onDelete();
     const { undo } = await palettes.deletePalette(palette.id);
-    showToast(t('color.palettes.deleted'), {
-      actionLabel: t('common.undo'),
-      onAction: undo,
-      durationMs: UNDO_TIMEOUT_MS,
-    });
+    showUndoToast(t('color.palettes.deleted'), undo);
     goBack();
   }
 

@@ -3,40 +3,15 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
-import { Button } from '../../components/Button';
+import { MissingRecordScreen } from '../../components/MissingRecordScreen';
 import { Screen } from '../../components/Screen';
-import { ScreenHeader } from '../../components/ScreenHeader';
-import { Spinner } from '../../components/Spinner';
 import { StateMessage } from '../../components/StateMessage';
 import { SPACING } from '../../constants/tokens';
 import { useStores } from '../../contexts/StoresContext';
-import { useGoBack } from '../../hooks/useGoBack';
 import { PaletteColorRow } from './PaletteColorRow';
 import { PaletteHeader } from './PaletteHeader';
 import { PaletteOverview } from './PaletteOverview';
 import { PickColorButton } from './PickColorButton';
-
-function MissingPalette() {
-  const { t } = useTranslation();
-  const isLoaded = useStore(useStores().palettes, (state) => state.isLoaded);
-  const goBack = useGoBack();
-  return (
-    <Screen header={<ScreenHeader />}>
-      {isLoaded ? (
-        <StateMessage
-          icon="search-outline"
-          tone="neutral"
-          title={t('color.palettes.missingTitle')}
-          message={t('color.palettes.missingMessage')}
-        >
-          <Button label={t('common.goBack')} onPress={goBack} />
-        </StateMessage>
-      ) : (
-        <Spinner size="large" style={styles.spinner} />
-      )}
-    </Screen>
-  );
-}
 
 function PaletteDetails({ palette, onDelete }) {
   const { t } = useTranslation();
@@ -74,6 +49,7 @@ function PaletteDetails({ palette, onDelete }) {
 }
 
 export function PaletteScreen() {
+  const { t } = useTranslation();
   const { paletteId } = useLocalSearchParams();
   const { palettes } = useStores();
   const palette = useStore(palettes, () => palettes.getPalette(paletteId));
@@ -83,10 +59,18 @@ export function PaletteScreen() {
     return <PaletteDetails palette={palette} onDelete={() => setIsLeaving(true)} />;
   }
   // A palette deleted here is not "missing" while its screen slides away.
-  return isLeaving ? <Screen /> : <MissingPalette />;
+  if (isLeaving) {
+    return <Screen />;
+  }
+  return (
+    <MissingRecordScreen
+      store={palettes}
+      title={t('color.palettes.missingTitle')}
+      message={t('color.palettes.missingMessage')}
+    />
+  );
 }
 
 const styles = StyleSheet.create({
   list: { gap: SPACING.sm, paddingHorizontal: SPACING.screen, paddingVertical: SPACING.xs },
-  spinner: { flex: 1 },
 });

@@ -1,5 +1,6 @@
 import { act, screen, userEvent } from 'expo-router/testing-library';
 import { ErrorCode } from '../../../functions/shared/errorCodes';
+import ERRORS from '../../../locales/en/errors.json';
 import { AppError } from '../../../utils/AppError';
 import { SAMPLING_PAUSE_MS } from '../../../utils/color/startSamplingLoop';
 import { seedColorScan, setCameraColor } from '../../support/colors';
@@ -27,8 +28,8 @@ async function countNextCaptures({ camera }) {
   return camera.captureCenterPng.mock.calls.length;
 }
 
-async function failCaptures({ camera }) {
-  camera.captureCenterPng.mockRejectedValue(new AppError(ErrorCode.CAPTURE_FAILED, 'No frame'));
+async function failCaptures({ camera }, errorCode = ErrorCode.CAPTURE_FAILED) {
+  camera.captureCenterPng.mockRejectedValue(new AppError(errorCode, 'No frame'));
   await advanceSamples();
 }
 
@@ -117,6 +118,14 @@ test('a tap retries after capture failures', async () => {
   await pressButton(/tap to retry/);
 
   expect(screen.getByText('#14214D')).toBeOnTheScreen();
+});
+
+test('a full disk is named as the cause of failed captures', async () => {
+  const { services } = await openCamera();
+
+  await failCaptures(services, ErrorCode.STORAGE_FULL);
+
+  expect(screen.getByText(ERRORS.STORAGE_FULL)).toBeOnTheScreen();
 });
 
 test('Palettes is reachable without camera permission', async () => {

@@ -2,14 +2,15 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../../components/Icon';
 import { RADII } from '../../../constants/tokens';
 import { useTheme } from '../../../contexts/ThemeContext';
-import { getTextColor, WHITE } from '../../../utils/color/contrast';
+import { getContrast, WHITE } from '../../../utils/color/contrast';
 
 const RING_WIDTH = 3;
+const OUTLINE_WIDTH = 2;
 
 /** A ring around the sampled point, whose color is `hex`. While frozen it is filled with it. */
 export function Crosshair({ hex, size, isFrozen, style }) {
   const { colors } = useTheme();
-  const isOnDarkColor = !hex || getTextColor(hex) === WHITE;
+  const isWhiteVisible = !hex || getContrast(hex, WHITE).level !== 'fail';
   return (
     <View
       style={[styles.outline, { width: size, height: size, borderColor: colors.backdrop }, style]}
@@ -19,8 +20,8 @@ export function Crosshair({ hex, size, isFrozen, style }) {
       >
         <Icon
           name={isFrozen ? 'lock-closed' : 'add'}
-          size={24}
-          color={isOnDarkColor ? 'onFill' : 'ink'}
+          size={isFrozen ? 22 : 28}
+          color={isWhiteVisible ? 'onFill' : 'ink'}
         />
       </View>
     </View>
@@ -28,7 +29,7 @@ export function Crosshair({ hex, size, isFrozen, style }) {
 }
 
 const styles = StyleSheet.create({
-  outline: { borderRadius: RADII.pill, borderWidth: 1, pointerEvents: 'none' },
+  outline: { borderRadius: RADII.pill, borderWidth: OUTLINE_WIDTH, pointerEvents: 'none' },
   ring: {
     flex: 1,
     alignItems: 'center',

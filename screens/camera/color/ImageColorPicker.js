@@ -6,10 +6,10 @@ import { Button } from '../../../components/Button';
 import { Swatch } from '../../../components/color/Swatch';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
-import { RADII, SPACING } from '../../../constants/tokens';
-import { useTheme } from '../../../contexts/ThemeContext';
+import { SIZES, SPACING } from '../../../constants/tokens';
 import { useAndroidBack } from '../../../hooks/useAndroidBack';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
+import { useIsLargeType } from '../../../hooks/useIsLargeType';
 import { clampToImage } from '../../../utils/color/clampToImage';
 import { getCenterPixel } from '../../../utils/color/colorSample';
 import { getColorName } from '../../../utils/color/getColorName';
@@ -19,12 +19,12 @@ import { SampledImage } from './SampledImage';
 /** Picks the color of one point of `image`, starting at `initialPoint` or the center. */
 export function ImageColorPicker({ image, initialPoint, onSave, onClose }) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const [point, setPoint] = useState(() =>
     clampToImage(initialPoint ?? getCenterPixel(image), image),
   );
   const [viewSize, setViewSize] = useState(null);
   const [isSaving, setIsSaving] = useState(false);
+  const isLargeType = useIsLargeType();
   const sample = image.sampleAt(point);
   const colorName = getColorName(sample.hex, t);
   useAnnouncement(colorName);
@@ -51,7 +51,7 @@ export function ImageColorPicker({ image, initialPoint, onSave, onClose }) {
       <View
         testID="color-stage"
         onLayout={(event) => setViewSize(event.nativeEvent.layout)}
-        style={[styles.stage, { backgroundColor: colors.card }]}
+        style={styles.stage}
       >
         {viewSize?.width > 0 && (
           <SampledImage
@@ -71,6 +71,11 @@ export function ImageColorPicker({ image, initialPoint, onSave, onClose }) {
             {colorName}
           </AppText>
         </View>
+        {!isLargeType && (
+          <AppText variant="footnote" color="secondaryText" style={styles.hint}>
+            {t('color.picker.hint')}
+          </AppText>
+        )}
       </View>
       <CrosshairButtons image={image} point={point} onMove={setPoint} />
     </Screen>
@@ -79,8 +84,9 @@ export function ImageColorPicker({ image, initialPoint, onSave, onClose }) {
 
 const styles = StyleSheet.create({
   content: { paddingBottom: 0 },
-  stage: { flex: 1, minHeight: 184, borderRadius: RADII.card, overflow: 'hidden' },
+  stage: { flex: 1, minHeight: 184 },
   readout: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  swatch: { width: 88, alignSelf: 'stretch' },
+  swatch: { width: SIZES.tallRow, alignSelf: 'stretch' },
   texts: { flex: 1 },
+  hint: { maxWidth: '32%', textAlign: 'right' },
 });

@@ -25,7 +25,7 @@ export function LiveReadout({ status, sample, onPress }) {
   const caption = t(CAPTION_KEYS[status]);
   // A live value changes too often to be spoken.
   const frozenLabel = isFrozen && `${getColorName(sample.hex, t)}, ${sample.hex}, ${caption}`;
-  useAnnouncement(frozenLabel);
+  useAnnouncement(status === 'failed' ? caption : frozenLabel);
 
   return (
     <Touchable

@@ -2,14 +2,14 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { SIZES } from '../../../constants/tokens';
+import { RADII, SIZES } from '../../../constants/tokens';
 import { clampToImage } from '../../../utils/color/clampToImage';
 import { createPhotoViewport } from '../../../utils/document/photoViewport';
 import { getDistance } from '../../../utils/document/quadrilateral';
 import { Crosshair } from './Crosshair';
 import { SampleMagnifier } from './SampleMagnifier';
 
-const CROSSHAIR_SIZE = 48;
+const CROSSHAIR_SIZE = 56;
 const GRAB_RADIUS = SIZES.touchTarget;
 const MIN_DRAG_DISTANCE = 3;
 const NO_OFFSET = { x: 0, y: 0 };
@@ -66,15 +66,16 @@ export function SampledImage({ image, viewSize, point, hex, onMove }) {
           accessible
           aria-label={t('color.picker.photo')}
           source={{ uri: image.uri }}
-          style={[styles.layer, imageFrame]}
+          style={[styles.image, imageFrame]}
         />
         <SampleMagnifier image={image} center={pixelCenter} hex={hex} viewScale={scale} />
-        <Crosshair hex={hex} size={CROSSHAIR_SIZE} style={[styles.layer, crosshairPosition]} />
+        <Crosshair hex={hex} size={CROSSHAIR_SIZE} style={[styles.crosshair, crosshairPosition]} />
       </View>
     </GestureDetector>
   );
 }
 
 const styles = StyleSheet.create({
-  layer: { position: 'absolute' },
+  image: { position: 'absolute', borderRadius: RADII.badge },
+  crosshair: { position: 'absolute' },
 });

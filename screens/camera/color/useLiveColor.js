@@ -1,5 +1,6 @@
 import { selectionAsync } from 'expo-haptics';
 import { useCallback, useEffect, useState } from 'react';
+import { ErrorCode } from '../../../functions/shared/errorCodes';
 import { useToast } from '../../../hooks/useToast';
 import { getCenterPixel, SAMPLE_SIZE_PX, sampleColor } from '../../../utils/color/colorSample';
 import { startSamplingLoop } from '../../../utils/color/startSamplingLoop';
@@ -40,7 +41,10 @@ export function useLiveColor({ isPaused }) {
       },
       onError(error) {
         setState({ status: 'failed', sample: null });
-        showError(error);
+        // The readout itself says that the camera gave no color.
+        if (error.code !== ErrorCode.CAPTURE_FAILED) {
+          showError(error);
+        }
       },
     });
   }, [isSampling, readSample, showError]);

@@ -41,6 +41,10 @@ export function useSaveColor(reanalyzedScan) {
   }
 
   return async function saveColor(sample, source) {
+    // The screen stays mounted while it animates out after a save.
+    if (!navigation.isFocused()) {
+      return;
+    }
     const scanId = reanalyzedScan?.id ?? createId();
     const title = getColorName(sample.hex, t);
     const fields = { ...(await createSourceFields(scanId, source)), result: sample };

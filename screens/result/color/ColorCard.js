@@ -3,8 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
 import { ListGroup } from '../../../components/ListGroup';
+import { LIST_ROW_STYLE } from '../../../components/ListRow';
 import { Touchable } from '../../../components/Touchable';
-import { RADII, SIZES, SPACING } from '../../../constants/tokens';
+import { RADII, SPACING } from '../../../constants/tokens';
 import { useShare } from '../../../hooks/useShare';
 import { listColorCodes } from '../../../utils/color/colorSample';
 import { getTextColor } from '../../../utils/color/contrast';
@@ -17,7 +18,7 @@ function CodeRow({ notation, code }) {
     <Touchable
       aria-label={t('color.result.copyCode', { notation, code })}
       onPress={() => copyText(code)}
-      style={styles.row}
+      style={LIST_ROW_STYLE}
     >
       <View style={styles.texts}>
         <AppText variant="section" color="secondaryText" style={styles.notation}>
@@ -56,14 +57,6 @@ export function ColorCard({ sample }) {
 const styles = StyleSheet.create({
   card: { borderRadius: RADII.card },
   swatch: { minHeight: 188, justifyContent: 'flex-end', padding: SPACING.screen },
-  row: {
-    minHeight: SIZES.button,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.sm,
-    paddingHorizontal: SPACING.screen,
-    paddingVertical: SPACING.sm,
-  },
   texts: {
     flex: 1,
     flexDirection: 'row',
