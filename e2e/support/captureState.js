@@ -2,6 +2,7 @@ import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { expect } from '@playwright/test';
 import { findAxeViolations, findSmallTargets } from './accessibility.js';
+import { setColorScheme } from './colorScheme.js';
 import { setFontScale } from './largeText.js';
 import { writeContactSheet } from './writeContactSheet.js';
 
@@ -79,7 +80,7 @@ export async function captureState(page, stateName) {
   for (const size of [SMALL_PHONE, MEDIUM_PHONE, LARGE_PHONE]) {
     await page.setViewportSize(size);
     for (const colorScheme of ['dark', 'light']) {
-      await page.emulateMedia({ colorScheme });
+      await setColorScheme(page, colorScheme);
       rows[colorScheme].push(await takeScreenshot(page, stateName, `${colorScheme}-${size.width}`));
       if (size === LARGE_PHONE) {
         const ruleIds = colorScheme === 'dark' ? ['color-contrast'] : undefined;
@@ -93,9 +94,9 @@ export async function captureState(page, stateName) {
   await setFontScale(page, LARGE_FONT_SCALE);
   rows.light.push(await takeScreenshot(page, stateName, 'light-390-large-text'));
   await setFontScale(page, 1);
-  await page.emulateMedia({ colorScheme: 'dark' });
+  await setColorScheme(page, 'dark');
   rows.dark.push(await takeScrolledScreenshot(page, stateName));
-  await page.emulateMedia({ colorScheme: 'light' });
+  await setColorScheme(page, 'light');
   await page.setViewportSize(initialSize);
 
   await writeContactSheet([rows.light, rows.dark], path.join(OUTPUT_DIRECTORY, `${stateName}.png`));

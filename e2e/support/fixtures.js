@@ -1,5 +1,6 @@
 import { test as baseTest, expect } from '@playwright/test';
 import { createDevConnection } from '../../dev/createDevConnection.js';
+import { trackMediaQueries } from './colorScheme.js';
 
 /** Chromium itself logs every HTTP error status, also one that the app expects and handles. */
 const HTTP_STATUS_MESSAGE = /^Failed to load resource: the server responded with a status of/;
@@ -43,6 +44,7 @@ export const test = baseTest.extend({
     });
     // On a running `npm run dev`, an edit would otherwise reload the page during the test.
     await page.routeWebSocket(METRO_SOCKET_URL, () => {});
+    await trackMediaQueries(page);
     await page.addInitScript(() => {
       window.openedUrls = [];
       window.open = (url) => {
