@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { UNDO_TIMEOUT_MS } from '../../constants/scans';
 import { useStores } from '../../contexts/StoresContext';
 import { useDialogs } from '../../hooks/useDialogs';
 import { useToast } from '../../hooks/useToast';
@@ -11,15 +10,13 @@ export function useEditCard(scanId) {
   const { t } = useTranslation();
   const { scans } = useStores();
   const { showModal } = useDialogs();
-  const { showToast } = useToast();
+  const { showUndoToast } = useToast();
 
   async function deleteCard(card) {
     await scans.updateScan(scanId, (scan) => removeCard(scan, card.id));
-    showToast(t('study.cardDeleted'), {
-      actionLabel: t('common.undo'),
-      onAction: () => scans.updateScan(scanId, (scan) => restoreCard(scan, card)),
-      durationMs: UNDO_TIMEOUT_MS,
-    });
+    showUndoToast(t('study.cardDeleted'), () =>
+      scans.updateScan(scanId, (scan) => restoreCard(scan, card)),
+    );
   }
 
   return function editCard(card) {
