@@ -59,5 +59,5 @@ const styles = StyleSheet.create({
     borderTopWidth: 1,
   },
   badge: { borderWidth: 1 },
-  banner: { flex: 1 },
+  banner: { flexGrow: 1, flexShrink: 1 },
 });

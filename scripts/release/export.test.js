@@ -34,6 +34,10 @@ for (const platform of ['android', 'ios']) {
       );
     });
 
+    test('bundles the barcode decoder for offline use', () => {
+      assert.equal(findFiles('.wasm').length, 1);
+    });
+
     test('holds no test login', () => {
       const bytecode = readFileSync(findFiles('.hbc')[0], 'latin1');
       const credentials = testLogins.flatMap(({ email, password }) => [email, password]);

@@ -66,6 +66,6 @@ export function drawCareNotes() {
     <path d="M84 872c30-90 60-80 26-10s50-50 56-22 24-26 36-6 30-16 44-2 50-14 84-12"
       fill="none" stroke="#24408e" stroke-width="3.5"/>
     <path d="M70 896H360" stroke="#999" stroke-width="1.5"/>
-    ${drawText('Jordan Lee, head gardener', { x: 70, y: 928, size: 20, color: MUTED })}`;
+    ${drawText('Head gardener', { x: 70, y: 928, size: 20, color: MUTED })}`;
   return drawShadowedPage(content, 'rotate(5) skewY(-2)');
 }
