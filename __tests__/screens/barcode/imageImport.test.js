@@ -38,6 +38,12 @@ describe('gallery import', () => {
     expect(bytes.toString('ascii', 1, 4)).toBe('PNG');
   });
 
+  test('runs the decoder in react-native-webview, which can read the bundled wasm on iOS', async () => {
+    await startImport();
+
+    expect(getDecoderProps().dom).toEqual({ useExpoDOMWebView: false });
+  });
+
   test('opens the result of an image that repeats one code', async () => {
     const { stores } = await startImport();
 

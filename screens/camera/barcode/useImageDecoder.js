@@ -9,6 +9,11 @@ import ImageDecoder from './decoder/ImageDecoder';
 
 /** Covers the start of a WebView on a slow phone. */
 export const DECODING_TIMEOUT_MS = 20_000;
+/**
+ * A release loads the wasm from a `file://` URL. That needs `allowFileAccessFromFileURLs`, which
+ * react-native-webview sets on iOS and Expo's default WebView does not.
+ */
+const WEB_VIEW_OPTIONS = { useExpoDOMWebView: false };
 
 /**
  * Returns `decodeImage(uri)` and the `decoderView` to render, which exists only during a call.
@@ -35,6 +40,7 @@ export function useImageDecoder() {
   const decoderView = request && (
     <View aria-hidden style={styles.invisible}>
       <ImageDecoder
+        dom={WEB_VIEW_OPTIONS}
         getPngBase64={async () => fromByteArray(request.bytes)}
         onDecode={async (symbols) => request.resolve(symbols)}
         onError={async (message) => request.reject(new Error(`ImageDecoder failed: ${message}`))}
