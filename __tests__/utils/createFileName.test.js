@@ -6,6 +6,7 @@ test.each([
   ['../../etc/passwd', 'etc passwd.pdf'],
   ['invoice\u202efdp.exe', 'invoice fdp.exe.pdf'],
   ['Line one\nline two', 'Line one line two.pdf'],
+  ['[Draft] Lease', 'Draft Lease.pdf'],
   ['Año 東京', 'Año 東京.pdf'],
   ['...', 'Kenlet.pdf'],
 ])('names the title %j as %j', (title, expected) => {
