@@ -8,6 +8,8 @@ export function AppText({ variant = 'body', color = 'text', isCentered, style, .
   return (
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALE}
+      // Unlike View, the native Text ignores `aria-live`.
+      accessibilityLiveRegion={textProps['aria-live']}
       style={[
         TEXT_STYLES[variant],
         { color: colors[color] },
