@@ -1,3 +1,4 @@
+import { Keyboard } from 'react-native';
 import { createStore } from 'zustand/vanilla';
 
 /** The one toast and the one modal (a dialog or a sheet) that the root layout shows. */
@@ -12,6 +13,8 @@ export function createOverlayStore() {
 
   /** Resolves to the value given to `close`, which is undefined for a dismissal. */
   function openModal(type, props) {
+    // KeyboardAvoidingView ignores a keyboard that is open when it mounts, which would cover a sheet.
+    Keyboard.dismiss();
     store.getState().modal?.close();
     overlayCount += 1;
     const id = overlayCount;

@@ -9,6 +9,7 @@ import { hideAsync } from 'expo-splash-screen';
 import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { ModalBackground } from '../../components/overlays/ModalBackground';
 import { ModalHost } from '../../components/overlays/ModalHost';
 import { ToastHost } from '../../components/overlays/ToastHost';
 import { useTheme } from '../../contexts/ThemeContext';
@@ -23,6 +24,8 @@ const FONT_FILES = {
 };
 // Stack screens, not native modals, which would cover the toast and dialog hosts on iOS.
 const SLIDE_UP = { animation: 'slide_from_bottom' };
+// On iOS 26 a swipe anywhere goes back by default, which competes with dragging the color crosshair.
+const CAMERA_OPTIONS = { animation: 'fade', fullScreenGestureEnabled: false };
 
 export function RootLayout() {
   const { colors } = useTheme();
@@ -41,15 +44,20 @@ export function RootLayout() {
   }
   return (
     <GestureHandlerRootView style={[styles.root, { backgroundColor: colors.background }]}>
-      <Stack
-        screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }}
-      >
-        <Stack.Screen name="(tabs)" />
-        <Stack.Screen name="camera" options={{ animation: 'fade' }} />
-        <Stack.Screen name="crop/[scanId]" options={{ gestureEnabled: false }} />
-        <Stack.Screen name="result/[scanId]" options={SLIDE_UP} />
-        <Stack.Screen name="upgrade" options={SLIDE_UP} />
-      </Stack>
+      <ModalBackground>
+        <Stack
+          screenOptions={{
+            headerShown: false,
+            contentStyle: { backgroundColor: colors.background },
+          }}
+        >
+          <Stack.Screen name="(tabs)" />
+          <Stack.Screen name="camera" options={CAMERA_OPTIONS} />
+          <Stack.Screen name="crop/[scanId]" options={{ gestureEnabled: false }} />
+          <Stack.Screen name="result/[scanId]" options={SLIDE_UP} />
+          <Stack.Screen name="upgrade" options={SLIDE_UP} />
+        </Stack>
+      </ModalBackground>
       <ModalHost />
       <ToastHost />
     </GestureHandlerRootView>

@@ -1,4 +1,5 @@
-import { screen, userEvent } from 'expo-router/testing-library';
+import { screen, userEvent, within } from 'expo-router/testing-library';
+import { Keyboard } from 'react-native';
 import { createFakeServices } from '../../support/createFakeServices';
 import { renderApp } from '../../support/renderApp';
 
@@ -14,6 +15,35 @@ test('follows the language of the phone', async () => {
   await renderApp({ services: createFakeServices({ getDeviceLanguages: () => ['es'] }) });
 
   expect(screen.getByRole('heading', { name: 'Recientes' })).toBeOnTheScreen();
+});
+
+describe('opening a sheet', () => {
+  async function openAppearanceSheet() {
+    await renderApp({ url: '/account' });
+    await userEvent.press(screen.getByRole('button', { name: /Appearance/ }));
+  }
+
+  afterEach(() => jest.restoreAllMocks());
+
+  test('dismisses the keyboard', async () => {
+    const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+
+    await openAppearanceSheet();
+
+    expect(dismissKeyboard).toHaveBeenCalled();
+  });
+
+  test('hides the screen behind it from TalkBack', async () => {
+    await openAppearanceSheet();
+
+    const [background] = screen.UNSAFE_getAllByProps({
+      importantForAccessibility: 'no-hide-descendants',
+    });
+
+    expect(
+      within(background).getByText('Your scans', { includeHiddenElements: true }),
+    ).toBeOnTheScreen();
+  });
 });
 
 describe('a screen that throws', () => {

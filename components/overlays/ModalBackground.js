@@ -1,0 +1,23 @@
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { useOverlayStore } from '../../contexts/OverlayContext';
+
+/** Hides `children` from TalkBack while a modal is open. Only iOS reads the modal's `aria-modal`. */
+export function ModalBackground({ children }) {
+  const hasModal = useStore(useOverlayStore(), (state) => state.modal !== null);
+
+  return (
+    <View
+      // Otherwise the view exists only during a modal, and the native stack is reattached each time.
+      collapsable={false}
+      importantForAccessibility={hasModal ? 'no-hide-descendants' : 'auto'}
+      style={styles.background}
+    >
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  background: { flex: 1 },
+});
