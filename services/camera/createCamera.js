@@ -1,5 +1,5 @@
 import { CameraView } from 'expo-camera';
-import { useImperativeHandle, useRef } from 'react';
+import { useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { ErrorCode } from '../../functions/shared/errorCodes.js';
 import { AppError } from '../../utils/AppError.js';
 import { createCameraCapture } from './createCameraCapture';
@@ -40,14 +40,17 @@ export function createCamera({ files }) {
     style,
   }) {
     const cameraViewRef = useRef(null);
-    const isPhoto = purpose === 'photo';
-    const isColor = purpose === 'color';
-
-    useImperativeHandle(
-      ref,
-      () => createCameraCapture({ files, getCameraView: () => cameraViewRef.current }),
-      [],
+    const [capture] = useState(() =>
+      createCameraCapture({ files, getCameraView: () => cameraViewRef.current }),
     );
+    const isPhoto = purpose === 'photo';
+    const pictureSize = purpose === 'color' ? COLOR_PICTURE_SIZE : undefined;
+
+    useImperativeHandle(ref, () => capture, [capture]);
+
+    useEffect(() => {
+      capture.delayCaptures();
+    }, [capture, pictureSize]);
 
     return (
       <CameraView
@@ -56,7 +59,7 @@ export function createCamera({ files }) {
         animateShutter={false}
         flash={isLightOn && isPhoto ? 'on' : 'off'}
         enableTorch={isLightOn && !isPhoto}
-        pictureSize={isColor ? COLOR_PICTURE_SIZE : undefined}
+        pictureSize={pictureSize}
         barcodeScannerSettings={BARCODE_SCANNER_SETTINGS}
         onBarcodeScanned={onBarcodeScanned}
         onCameraReady={onReady}

@@ -9,6 +9,8 @@ import { rethrowStorageError } from '../rethrowStorageError';
 
 /** An Android capture can stay pending forever. */
 export const CAPTURE_TIMEOUT_MS = 10_000;
+/** iOS sends no event when a new `pictureSize` has been applied, so this is an estimate. */
+export const RECONFIGURATION_DELAY_MS = 600;
 /** The photo is encoded again before it is stored. */
 const PHOTO_QUALITY = 0.92;
 
@@ -66,5 +68,10 @@ export function createCameraCapture({ files, getCameraView }) {
     });
   }
 
-  return { capturePhoto, captureCenterPng };
+  /** Both systems rebuild the session for a new `pictureSize`, and fail a capture meanwhile. */
+  function delayCaptures() {
+    enqueue(() => new Promise((resolve) => setTimeout(resolve, RECONFIGURATION_DELAY_MS)));
+  }
+
+  return { capturePhoto, captureCenterPng, delayCaptures };
 }

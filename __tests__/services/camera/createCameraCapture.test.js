@@ -2,6 +2,7 @@ import sharp from 'sharp';
 import {
   CAPTURE_TIMEOUT_MS,
   createCameraCapture,
+  RECONFIGURATION_DELAY_MS,
 } from '../../../services/camera/createCameraCapture';
 import { createFiles } from '../../../services/createFiles';
 
@@ -47,6 +48,21 @@ test('serializes captures, because iOS rejects overlapping ones', async () => {
   const uris = await Promise.all([capture.capturePhoto(), capture.capturePhoto()]);
 
   expect(uris).toEqual([PHOTO.uri, PHOTO.uri]);
+});
+
+test.each([
+  [RECONFIGURATION_DELAY_MS - 1, 0],
+  [RECONFIGURATION_DELAY_MS, 1],
+])('%i ms after delayCaptures, the capture count is %i', async (elapsedMs, expectedCount) => {
+  jest.useFakeTimers();
+  const takePictureAsync = jest.fn().mockResolvedValue(PHOTO);
+  const capture = createCapture(takePictureAsync);
+  capture.delayCaptures();
+
+  capture.capturePhoto();
+  await jest.advanceTimersByTimeAsync(elapsedMs);
+
+  expect(takePictureAsync).toHaveBeenCalledTimes(expectedCount);
 });
 
 test('rejects with CAPTURE_FAILED when an Android capture never settles', async () => {
