@@ -22,7 +22,8 @@ export function createGuideStyles(colors) {
     paragraph: {},
     link: {},
     strong: { fontFamily: FONTS.semibold },
-    em: { fontStyle: 'italic' },
+    // No italic face is bundled: iOS would ignore `fontStyle`, and Android would fall back to Roboto.
+    em: { fontFamily: FONTS.medium },
     s: { textDecorationLine: 'line-through' },
     hr: { height: 1, marginVertical: SPACING.sm, backgroundColor: colors.border },
     blockquote: {
