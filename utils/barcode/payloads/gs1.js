@@ -1,5 +1,6 @@
 import { decodeUrlComponent } from '../../links/urlComponents.js';
 import { parseGtin } from './gtin.js';
+import { isCalendarDate } from './isCalendarDate.js';
 
 const GROUP_SEPARATOR = '\u001d';
 const BRACKETED_ELEMENT_PATTERN = /\((\d{2,4})\)((?:(?!\(\d{2,4}\))[^])*)/g;
@@ -50,7 +51,7 @@ function parseDate(digits = '') {
   }
   const [, year, month, day] = match;
   const isoDate = day === '00' ? `20${year}-${month}` : `20${year}-${month}-${day}`;
-  return Number.isNaN(Date.parse(isoDate)) ? null : isoDate;
+  return isCalendarDate(isoDate) ? isoDate : null;
 }
 
 function getProductFields(elements) {

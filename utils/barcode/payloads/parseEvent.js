@@ -1,4 +1,5 @@
 import { getTextValues, readContentLines } from './contentLines.js';
+import { isCalendarDate } from './isCalendarDate.js';
 
 const CALENDAR_START_PATTERN = /^BEGIN:\s*(VEVENT|VCALENDAR)/i;
 const EVENT_BODY_PATTERN = /^BEGIN:\s*VEVENT([^]*?)(?:^END:VEVENT|$(?![^]))/im;
@@ -12,8 +13,9 @@ function parseEventTime(line) {
     return null;
   }
   const [, year, month, day, hour, minute = '00', second = '00', utcSuffix] = match;
-  const dateTime = `${year}-${month}-${day}T${hour ?? '00'}:${minute}:${second}`;
-  if (Number.isNaN(Date.parse(`${dateTime}Z`))) {
+  const date = `${year}-${month}-${day}`;
+  const dateTime = `${date}T${hour ?? '00'}:${minute}:${second}`;
+  if (!isCalendarDate(date) || Number.isNaN(Date.parse(`${dateTime}Z`))) {
     return null;
   }
   const timeZoneId = /;TZID="?([^;"]+)/i.exec(line.parameters)?.[1] ?? null;
