@@ -39,5 +39,6 @@ export function SaveProgress({ progress, onCancel }) {
 }
 
 const styles = StyleSheet.create({
-  progress: { gap: SPACING.md },
+  // Yoga sizes an automatic width by the bar's percentage, so the bar would grow with the progress.
+  progress: { width: 240, alignSelf: 'center', gap: SPACING.md },
 });
