@@ -253,6 +253,21 @@ test('a deleted palette becomes a tombstone', async () => {
   expect(cloud.listRecords()).toMatchObject([{ isDeleted: true }]);
 });
 
+test.each([
+  ['before', () => undefined],
+  ['after', waitForUploads],
+])('a palette restored %s its tombstone is uploaded stays backed up', async (_order, wait) => {
+  const { id } = await phone.stores.palettes.createPalette('Kitchen');
+  await waitForUploads();
+  const { undo } = await phone.stores.palettes.deletePalette(id);
+  await wait();
+
+  await undo();
+  await waitForUploads();
+
+  expect(cloud.listRecords()).toMatchObject([{ isDeleted: false }]);
+});
+
 describe('after a change of account', () => {
   test("the first account's scans and palettes are not uploaded", async () => {
     const { id } = await backUpScan();

@@ -88,5 +88,5 @@ const styles = StyleSheet.create({
   readout: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   swatch: { width: SIZES.tallRow, alignSelf: 'stretch' },
   texts: { flex: 1 },
-  hint: { maxWidth: '32%', textAlign: 'right' },
+  hint: { maxWidth: 96, textAlign: 'right' },
 });
