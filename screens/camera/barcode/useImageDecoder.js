@@ -1,6 +1,6 @@
 import { fromByteArray } from 'base64-js';
 import { useEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useServices } from '../../../contexts/ServicesContext';
 import { MAX_IMAGE_LONG_SIDE_PX } from '../../../functions/shared/limits';
 import { normalizeSymbols } from '../../../utils/barcode/normalizeBarcode';
@@ -11,9 +11,10 @@ import ImageDecoder from './decoder/ImageDecoder';
 export const DECODING_TIMEOUT_MS = 20_000;
 /**
  * A release loads the wasm from a `file://` URL. That needs `allowFileAccessFromFileURLs`, which
- * react-native-webview sets on iOS and Expo's default WebView does not.
+ * Expo's WebView sets only on Android. react-native-webview sets it on iOS, but on Android injects
+ * the initial props asynchronously, so the page can start without them.
  */
-const WEB_VIEW_OPTIONS = { useExpoDOMWebView: false };
+const WEB_VIEW_OPTIONS = { useExpoDOMWebView: Platform.OS !== 'ios' };
 
 /**
  * Returns `decodeImage(uri)` and the `decoderView` to render, which exists only during a call.
