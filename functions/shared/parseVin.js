@@ -54,6 +54,18 @@ function removeImportMarker(vin) {
   return vin.length === VIN_LENGTH + 1 && vin.startsWith(IMPORT_MARKER) ? vin.slice(1) : vin;
 }
 
+/** A short `vin` can still be in progress, so its invalid character is reported before its length. */
+function findVinError(vin) {
+  const characterCount = [...vin].length;
+  if (characterCount > VIN_LENGTH) {
+    return VinError.INVALID_LENGTH;
+  }
+  if (/[^A-HJ-NPR-Z0-9]/.test(vin)) {
+    return VinError.INVALID_CHARACTER;
+  }
+  return characterCount < VIN_LENGTH ? VinError.INVALID_LENGTH : null;
+}
+
 /**
  * Returns `{ vin, checksumValid, wmi, modelYear }`, or `{ vin, error }` with a VinError.
  * `inputSource` is 'keyboard' or 'barcode'. `modelYear` is an estimate: year codes repeat every 30
@@ -62,11 +74,9 @@ function removeImportMarker(vin) {
 export function parseVin(input, { inputSource = 'keyboard', currentYear } = {}) {
   const normalizedVin = normalizeVin(input);
   const vin = inputSource === 'barcode' ? removeImportMarker(normalizedVin) : normalizedVin;
-  if (/[^A-HJ-NPR-Z0-9]/.test(vin)) {
-    return { vin, error: VinError.INVALID_CHARACTER };
-  }
-  if (vin.length !== VIN_LENGTH) {
-    return { vin, error: VinError.INVALID_LENGTH };
+  const error = findVinError(vin);
+  if (error) {
+    return { vin, error };
   }
   return {
     vin,

@@ -47,3 +47,14 @@ test('field report 11: no year code gives a year after next year', () => {
 test('field report 12: position 10 of 0 gives an empty year', () => {
   expect(parseVin('ZFA3120000J328173', KEYBOARD).modelYear).toBeNull();
 });
+
+test.each([
+  ['a typed import marker', 'I1HGCM82633A004352', KEYBOARD],
+  ['two scanned import markers', 'II1HGCM82633A004352', BARCODE],
+])('reports the length of a VIN with %s', (_name, input, options) => {
+  expect(parseVin(input, options).error).toBe(VinError.INVALID_LENGTH);
+});
+
+test('reports an invalid character before the VIN is complete', () => {
+  expect(parseVin('1HO', KEYBOARD).error).toBe(VinError.INVALID_CHARACTER);
+});
