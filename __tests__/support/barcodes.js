@@ -1,5 +1,5 @@
 import { act } from 'expo-router/testing-library';
-import { createBarcodeScanFields } from '../../utils/barcode/describeBarcode';
+import { createBarcodeScanFields } from '../../utils/barcode/createBarcodeScanFields';
 import { advanceTimers } from './renderApp';
 import { seedScan } from './seedScan';
 

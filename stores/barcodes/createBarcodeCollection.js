@@ -1,5 +1,5 @@
 import { isSameBarcode } from '../../utils/barcode/barcodeFormats.js';
-import { createBarcodeScanFields } from '../../utils/barcode/describeBarcode.js';
+import { createBarcodeScanFields } from '../../utils/barcode/createBarcodeScanFields.js';
 import { createSerialQueue } from '../../utils/createSerialQueue.js';
 
 /** Selector for the scan store: the collected scans, newest first. */

@@ -1,12 +1,9 @@
-import { ScanStatus } from '../../constants/scans.js';
 import { createScanTitle } from '../scans/scanRecord.js';
 import { joinDetails } from '../text/joinText.js';
+import { replaceUnprintableWithSpaces } from '../text/unprintableCharacters.js';
 import { getFormatLabel } from './barcodeFormats.js';
+import { maskWifiPassword } from './maskWifiPassword.js';
 import { getPayloadKind, parseBarcodePayload } from './parseBarcodePayload.js';
-import { maskWifiPassword } from './payloads/parseWifi.js';
-
-/** Control characters and direction overrides, which would hide or reorder the visible text. */
-const UNPRINTABLE_CHARACTERS = /[\p{Cc}\u202a-\u202e\u2066-\u2069]/gu;
 
 const PAYLOAD_ICONS = {
   url: 'globe-outline',
@@ -41,17 +38,14 @@ const TITLE_FIELDS = {
 };
 
 function formatTitle(text) {
-  return createScanTitle(text.replace(UNPRINTABLE_CHARACTERS, ' '));
+  return createScanTitle(replaceUnprintableWithSpaces(maskWifiPassword(text)));
 }
 
 /** Returns `{ payload, kind, icon, title }`. The title is one line and holds no Wi-Fi password. */
 export function describeBarcode(barcode) {
   const payload = parseBarcodePayload(barcode);
   const kind = getPayloadKind(payload);
-  const candidates = [
-    ...TITLE_FIELDS[kind](payload, barcode.rawValue),
-    maskWifiPassword(barcode.rawValue),
-  ];
+  const candidates = [...TITLE_FIELDS[kind](payload, barcode.rawValue), barcode.rawValue];
   const title = candidates.map((text) => formatTitle(text ?? '')).find(Boolean) ?? '…';
   return { payload, kind, icon: PAYLOAD_ICONS[kind], title };
 }
@@ -60,23 +54,4 @@ export function describeBarcode(barcode) {
 export function getBarcodeSubtitle(barcode, t) {
   const kind = getPayloadKind(parseBarcodePayload(barcode));
   return joinDetails([t(`barcode.kinds.${kind}`), getFormatLabel(barcode, t)]);
-}
-
-/** Spells out each invisible character, such as the group separator of GS1: `<1D>`. */
-export function revealUnprintable(text) {
-  return text.replace(UNPRINTABLE_CHARACTERS, (character) => {
-    const code = character.charCodeAt(0).toString(16).toUpperCase().padStart(2, '0');
-    return /[\t\r\n]/.test(character) ? character : `<${code}>`;
-  });
-}
-
-/** Returns the fields of a finished barcode scan. */
-export function createBarcodeScanFields({ format, rawValue }) {
-  const { payload, title } = describeBarcode({ format, rawValue });
-  return {
-    mode: 'barcode',
-    status: ScanStatus.DONE,
-    title,
-    result: { format, rawValue, contentType: payload.contentType },
-  };
 }

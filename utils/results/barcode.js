@@ -1,6 +1,6 @@
 import { describeBarcode, getBarcodeSubtitle } from '../barcode/describeBarcode.js';
+import { maskWifiPassword } from '../barcode/maskWifiPassword.js';
 import { parseBarcodePayload } from '../barcode/parseBarcodePayload.js';
-import { maskWifiPassword } from '../barcode/payloads/parseWifi.js';
 
 /** The raw value of a contact can be quoted-printable, and that of a Wi-Fi code is partly secret. */
 function getSearchText({ result }) {
@@ -9,7 +9,7 @@ function getSearchText({ result }) {
   }
   if (result.contentType === 'contact') {
     const { contentType, ...fields } = parseBarcodePayload(result);
-    return Object.values(fields).flat().filter(Boolean).join(' ');
+    return Object.values(fields).flat().filter(Boolean).map(maskWifiPassword).join(' ');
   }
   return maskWifiPassword(result.rawValue);
 }

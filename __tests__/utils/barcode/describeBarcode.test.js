@@ -5,6 +5,11 @@ const WIFI_RESULTS = [
   { format: 'qr', contentType: 'wifi', rawValue: 'WIFI:P:top\\;secret;S:Loft;;' },
   { format: 'qr', contentType: 'text', rawValue: 'WIFI:T:WPA;P:top\\;secret;;' },
   { format: 'qr', contentType: 'text', rawValue: 'Guests: WIFI:S:Loft;P:secret;;' },
+  { format: 'qr', contentType: 'text', rawValue: 'WIFI:T:WPA;P:top;secret;;' },
+  { format: 'qr', contentType: 'text', rawValue: 'WI-FI:S:Loft;P:secret;;' },
+  { format: 'qr', contentType: 'wifi', rawValue: 'WIFI:S:Loft\nP:secret' },
+  { format: 'qr', contentType: 'text', rawValue: 'SMSTO::WIFI:S:Loft;P:secret;;' },
+  { format: 'qr', contentType: 'contact', rawValue: 'BEGIN:VCARD\nNOTE:WIFI:S:Loft;P:secret;;' },
 ];
 
 test.each([

@@ -1,4 +1,4 @@
-import { createBarcodeScanFields } from '../../../utils/barcode/describeBarcode';
+import { createBarcodeScanFields } from '../../../utils/barcode/createBarcodeScanFields';
 import { createExcerpt } from '../../../utils/search/createExcerpt';
 import { createSearchIndex } from '../../../utils/search/createSearchIndex';
 import { splitQuery } from '../../../utils/search/foldText';

@@ -4,7 +4,7 @@ import { useStores } from '../../../contexts/StoresContext';
 import { useGoBack } from '../../../hooks/useGoBack';
 import { useToast } from '../../../hooks/useToast';
 import { isSameBarcode } from '../../../utils/barcode/barcodeFormats';
-import { createBarcodeScanFields } from '../../../utils/barcode/describeBarcode';
+import { createBarcodeScanFields } from '../../../utils/barcode/createBarcodeScanFields';
 
 /** Saves one code as a new scan, or into `reanalyzedScan` if that is not null. */
 export function useBarcodeScan(reanalyzedScan) {

@@ -6,7 +6,7 @@ import { SPACING } from '../../../constants/tokens';
 import { useDialogs } from '../../../hooks/useDialogs';
 import { useOpenLink } from '../../../components/links/useOpenLink';
 import { useShare } from '../../../hooks/useShare';
-import { maskWifiPassword } from '../../../utils/barcode/payloads/parseWifi';
+import { maskWifiPassword } from '../../../utils/barcode/maskWifiPassword';
 import { createWebSearchUrl } from '../../../utils/links/createWebSearchUrl';
 import { SymbolSheet } from './SymbolSheet';
 import { usePrimaryActions } from './usePrimaryActions';

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../../components/AppText';
-import { revealUnprintable } from '../../../utils/barcode/describeBarcode';
+import { revealUnprintable } from '../../../utils/text/unprintableCharacters';
 
 const MAX_LINE_COUNT = 6;
 /** A value of at most this length fits MAX_LINE_COUNT lines on a small phone. */

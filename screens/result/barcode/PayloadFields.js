@@ -7,9 +7,9 @@ import { LIST_ROW_STYLE } from '../../../components/ListRow';
 import { Section } from '../../../components/Section';
 import { Touchable } from '../../../components/Touchable';
 import { useShare } from '../../../hooks/useShare';
-import { revealUnprintable } from '../../../utils/barcode/describeBarcode';
+import { revealUnprintable } from '../../../utils/text/unprintableCharacters';
 import { listPayloadFields } from '../../../utils/barcode/listPayloadFields';
-import { PASSWORD_MASK } from '../../../utils/barcode/payloads/parseWifi';
+import { PASSWORD_MASK } from '../../../utils/barcode/maskWifiPassword';
 import { useFieldLinks } from './useFieldLinks';
 
 const MONOSPACE_FIELDS = ['password', 'gtin', 'batch', 'serialNumber', 'coordinates'];

@@ -1,3 +1,5 @@
+const FIELD_KEY_PATTERN = /^\s*[a-z][\w-]*:/i;
+
 /** Splits `text` at each `separator` that no backslash escapes. The parts keep their escapes. */
 export function splitUnescaped(text, separator) {
   const parts = [''];
@@ -15,6 +17,16 @@ export function removeEscapes(text) {
   return text.replace(/\\([^])/g, '$1');
 }
 
+/** Many generators do not escape `;`, so a part without a key continues the field before it. */
+function splitFields(text) {
+  const fields = [];
+  for (const part of splitUnescaped(text, ';')) {
+    const isContinuation = fields.length > 0 && part.trim() !== '' && !FIELD_KEY_PATTERN.test(part);
+    fields.push(isContinuation ? `${fields.pop()};${part}` : part.trimStart());
+  }
+  return fields;
+}
+
 /**
  * Reads `PREFIX:KEY:value;KEY:value;;`, the syntax of WIFI, MECARD, BIZCARD, MEBKM and MATMSG.
  * Returns null if `text` does not start with `prefix`. The getters omit empty values.
@@ -23,7 +35,7 @@ export function readEscapedFields(text, prefix) {
   if (text.slice(0, prefix.length).toUpperCase() !== prefix) {
     return null;
   }
-  const fields = splitUnescaped(text.slice(prefix.length), ';').map((field) => field.trimStart());
+  const fields = splitFields(text.slice(prefix.length));
 
   function getEscapedValues(key) {
     return fields

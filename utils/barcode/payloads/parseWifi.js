@@ -2,8 +2,8 @@ import { readEscapedFields, removeEscapes } from './escapedFields.js';
 
 /** The format quotes a value that could be mistaken for hexadecimal bytes. */
 const QUOTED_HEX_PATTERN = /^"([0-9a-f]+)"$/i;
-const PASSWORD_FIELD_PATTERN = /([:;]\s*P:)(?:\\[^]|[^;])+/gi;
-export const PASSWORD_MASK = '••••••••';
+/** A typed payload can have one field per line instead of semicolons. */
+const LINE_BREAK_BEFORE_KEY = /[\r\n]+(?=[TSPH]:)/gi;
 
 /** Spaces are significant in an SSID and in a password. */
 function getExactValue(fields, key) {
@@ -12,7 +12,7 @@ function getExactValue(fields, key) {
 }
 
 export function parseWifi(text) {
-  const fields = readEscapedFields(text, 'WIFI:');
+  const fields = readEscapedFields(text.replace(LINE_BREAK_BEFORE_KEY, ';'), 'WIFI:');
   const ssid = fields && getExactValue(fields, 'S');
   if (!ssid) {
     return null;
@@ -26,11 +26,4 @@ export function parseWifi(text) {
     identity: fields.getValue('I'),
     isHidden: /^(true|yes|1)$/i.test(fields.getValue('H') ?? ''),
   };
-}
-
-/** Replaces the password of a Wi-Fi payload inside `text`, also of one that parseWifi rejects. */
-export function maskWifiPassword(text) {
-  return text.replace(/WIFI:[^]*/i, (payload) =>
-    payload.replace(PASSWORD_FIELD_PATTERN, `$1${PASSWORD_MASK}`),
-  );
 }
