@@ -1,6 +1,8 @@
 import { encodeHostname } from './encodeHostname.js';
 
-const WEB_SCHEME_PATTERN = /^https?:[/\\]/i;
+/** Browsers accept missing slashes. A dotted name must follow then, so that `HTTP:404` is text. */
+const WEB_SCHEME_PATTERN = /^https?:(?:[/\\]|[\w-]+\.[a-z])/i;
+const ANY_SCHEME_PATTERN = /^[a-z][a-z0-9+-]*:/i;
 /** `URL` drops line breaks and tabs, which would join a second line of text to the host. */
 const CONTROL_CHARACTERS = /\p{Cc}/u;
 
@@ -50,4 +52,9 @@ export function parseWebUrl(text) {
   }
   const url = parseUrlWithAsciiHost(trimmedText);
   return url && { url: url.href, hostname: url.hostname, warnings: listWarnings(url) };
+}
+
+/** Like parseWebUrl, for a field that is known to hold a web address and can omit the scheme. */
+export function parseWebAddress(address) {
+  return parseWebUrl(ANY_SCHEME_PATTERN.test(address) ? address : `https://${address}`);
 }

@@ -5,12 +5,9 @@ import { BARCODE_FORMATS } from '../../../utils/barcode/barcodeFormats';
 import { describeBarcode } from '../../../utils/barcode/describeBarcode';
 import { parseBarcodePayload } from '../../../utils/barcode/parseBarcodePayload';
 import modelLabelledCases from '../../fixtures/barcodePayloads.json';
+import { parseQr } from '../../support/parseQr';
 
 const PLAIN_TEXT = { contentType: 'text', subtype: 'plain' };
-
-function parseQr(rawValue) {
-  return parseBarcodePayload({ format: 'qr', rawValue });
-}
 
 function parseVCard(...lines) {
   return parseQr(['BEGIN:VCARD', ...lines, 'END:VCARD'].join('\r\n'));
@@ -43,6 +40,9 @@ describe('links', () => {
   test.each([
     ['URLTO::https://example.com/a', 'https://example.com/a'],
     ['URLTO:https://example.com/a', 'https://example.com/a'],
+    ['URLTO:Open at 9:00:https://example.com/a', 'https://example.com/a'],
+    ['URLTO:Shop:example.com/a', 'https://example.com/a'],
+    ['https:example.com/a', 'https://example.com/a'],
     ['MEBKM:URL:example.com/a;;', 'https://example.com/a'],
     ['URL:https://example.com/a', 'https://example.com/a'],
     ['\ufeff WWW.EXAMPLE.COM:8443/A', 'https://www.example.com:8443/A'],
@@ -50,12 +50,14 @@ describe('links', () => {
     expect(parseQr(rawValue)).toMatchObject({ contentType: 'url', url });
   });
 
-  test.each(['MEBKM:URL:javascript\\:alert(1);;', 'URLTO:Notes:file:///notes.txt', 'www.example'])(
-    'treats %s as plain text',
-    (rawValue) => {
-      expect(parseQr(rawValue)).toEqual(PLAIN_TEXT);
-    },
-  );
+  test.each([
+    'MEBKM:URL:javascript\\:alert(1);;',
+    'URLTO:Notes:file:///notes.txt',
+    'www.example',
+    'HTTP:404',
+  ])('treats %s as plain text', (rawValue) => {
+    expect(parseQr(rawValue)).toEqual(PLAIN_TEXT);
+  });
 
   test('adds the product fields to a GS1 Digital Link', () => {
     expect(parseQr('https://id.example.com/01/9521048733169/10/A%2F1?17=271130')).toMatchObject({
@@ -78,6 +80,17 @@ describe('Wi-Fi', () => {
     expect(payload).toMatchObject({ contentType: 'wifi', isHidden: false });
   });
 
+  test.each([
+    ['an unescaped semicolon', 'WIFI:S:Loft;P:one;two;H:true;;', 'one;two'],
+    ['text after the terminator', 'WIFI:S:Loft;P:one;;Welcome', 'one'],
+    ['one field per line', 'WIFI:S:Loft\r\nP:one\r\nT:WPA', 'one'],
+    ['a trailing space', 'WIFI:S:Loft;P:one ', 'one '],
+    ['a percent sign', 'WIFI:S:Loft;P:100%25;;', '100%25'],
+    ['an escaped key inside the SSID', 'WIFI:S:a\\;P:b;P:one;;', 'one'],
+  ])('reads the password of a payload with %s', (_description, rawValue, expectedPassword) => {
+    expect(parseQr(rawValue).password).toBe(expectedPassword);
+  });
+
   test('accepts lower-case keys', () => {
     expect(parseQr('wifi:s:Loft;p:key;h:TRUE;;')).toMatchObject({ ssid: 'Loft', isHidden: true });
   });
@@ -95,6 +108,9 @@ describe('contacts', () => {
     ['lower-case names', ['fn:Ada Fenwick'], 'Ada Fenwick'],
     ['an empty FN', ['FN:', 'N:Fenwick;Ada;;;'], 'Ada Fenwick'],
     ['a line folded with a tab', ['FN:Ada Fen', '\twick'], 'Ada Fenwick'],
+    ['indented lines', ['  VERSION:3.0', '  FN:Ada'], 'Ada'],
+    ['a nested card', ['AGENT:', 'BEGIN:VCARD', 'FN:Bo', 'END:VCARD', 'FN:Ada'], 'Ada'],
+    ['a second card', ['N:;Ada', 'END:VCARD', 'BEGIN:VCARD', 'FN:Bo'], 'Ada'],
     ['a malformed line', ['no separator', 'FN:Ada'], 'Ada'],
     ['a colon in a quoted parameter', ['FN;X-NOTE="a:b":Ada'], 'Ada'],
     ['an escaped semicolon in N', ['N:Fen\\;wick;Ada'], 'Ada Fen;wick'],
@@ -139,6 +155,9 @@ describe('products', () => {
     ']d20109528455019275',
     '\u001d0109528455019275',
     '(01)09528455019275',
+    '[01]09528455019275[10]L55',
+    '\u00e80109528455019275',
+    '10L55<GS>0109528455019275',
     '(17)271231(01)09528455019275',
     '10L55\u001d0109528455019275',
     ']Q3003952123400000071810109528455019275',
@@ -177,6 +196,9 @@ describe('text subtypes', () => {
     ['sms:+12025550110&body=Hi', { subtype: 'sms', body: 'Hi' }],
     ['geo:-33.86,151.2;u=35', { coordinates: '-33.86,151.2', query: null }],
     ['geo:0,0?q=Central+Station', { coordinates: null, query: 'Central Station' }],
+    ['geo:46.5,7.9,', { coordinates: '46.5,7.9' }],
+    ['geo:?q=Cafe', { coordinates: null, query: 'Cafe' }],
+    ['MATMSG:TO:a@example.com;BODY:Two nights; one room;;', { body: 'Two nights; one room' }],
     ['geo:95,10', PLAIN_TEXT],
     ['Tel: ask at the desk', PLAIN_TEXT],
   ])('reads %s', (rawValue, expectedFields) => {

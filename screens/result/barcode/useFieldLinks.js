@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { useOpenAppUrl, useOpenLink } from '../../../components/links/useOpenLink';
 import { createEmailUrl, createMapUrl, createPhoneUrl } from '../../../utils/barcode/createAppUrl';
-import { parseWebAddress } from '../../../utils/barcode/payloads/parseLink';
+import { parseWebAddress } from '../../../utils/links/parseWebUrl';
 
 /** Returns `{ icon, label, run(value) }` for each `linkType` of listPayloadFields. */
 export function useFieldLinks() {

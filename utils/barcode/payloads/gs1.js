@@ -3,7 +3,9 @@ import { parseGtin } from './gtin.js';
 import { isCalendarDate } from './isCalendarDate.js';
 
 const GROUP_SEPARATOR = '\u001d';
-const BRACKETED_ELEMENT_PATTERN = /\((\d{2,4})\)((?:(?!\(\d{2,4}\))[^])*)/g;
+/** FNC1 as decoders leave it: Data Matrix codeword 232, ZXing's escape, or the control's name. */
+const FNC1_ALIASES = /\u00e8|\u00f1|<GS>/g;
+const BRACKETED_ELEMENT_PATTERN = /[([](\d{2,4})[)\]]((?:(?![([]\d{2,4}[)\]])[^])*)/g;
 const DIGITAL_LINK_PATTERN = /\/(?:01|gtin)\/(\d+)((?:\/\d{2,4}\/[^/]+)*)\/?$/;
 
 /** Application identifiers (AIs) of predefined length, which need no separator after them. */
@@ -21,7 +23,7 @@ const VARIABLE_LENGTH_ELEMENT = /^(10|2[1-7]|3[079]|4[023]|7[0-2]|8[0-2]|9\d)([!
 /** Returns the values by AI, or null if `text` is not a complete element string. */
 function readUnbracketedElements(text) {
   const elements = {};
-  for (const segment of text.split(GROUP_SEPARATOR)) {
+  for (const segment of text.replace(FNC1_ALIASES, GROUP_SEPARATOR).split(GROUP_SEPARATOR)) {
     let remainder = segment;
     while (remainder) {
       const pattern = FIXED_LENGTH_ELEMENTS.find((candidate) => candidate.test(remainder));
@@ -70,7 +72,7 @@ function getProductFields(elements) {
 
 /** Returns the product fields of a GS1 element string, or null if it has no valid AI 01. */
 export function parseElementString(text) {
-  const isBracketed = /^\(\d{2,4}\)/.test(text);
+  const isBracketed = /^[([]\d{2,4}[)\]]/.test(text);
   return getProductFields(
     isBracketed ? readBracketedElements(text) : readUnbracketedElements(text),
   );

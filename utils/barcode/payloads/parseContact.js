@@ -1,4 +1,4 @@
-import { getTextValues, parseComponents, readContentLines } from './contentLines.js';
+import { getTextValues, parseStructuredValue, readComponentLines } from './contentLines.js';
 import { readEscapedFields, removeEscapes, splitUnescaped } from './escapedFields.js';
 
 export const VCARD_START_PATTERN = /^BEGIN:\s*VCARD/i;
@@ -13,23 +13,22 @@ function removeScheme(values, schemePattern) {
 }
 
 function parseVCard(text) {
-  if (!VCARD_START_PATTERN.test(text)) {
+  const lines = VCARD_START_PATTERN.test(text) && readComponentLines(text, 'VCARD');
+  if (!lines) {
     return null;
   }
-  const [firstCard] = text.split(/^END:VCARD/im);
-  const lines = readContentLines(firstCard);
-  const getComponents = (name) =>
-    lines.filter((line) => line.name === name).map((line) => parseComponents(line.value));
+  const getStructuredValues = (name) =>
+    lines.filter((line) => line.name === name).map((line) => parseStructuredValue(line.value));
 
-  const [family, given, additional, prefix, suffix] = getComponents('N')[0] ?? [];
+  const [family, given, additional, prefix, suffix] = getStructuredValues('N')[0] ?? [];
   const spokenName = joinNonEmpty([prefix, given, additional, family, suffix], ' ');
   return {
     name: getTextValues(lines, 'FN')[0] ?? spokenName,
-    organization: joinNonEmpty(getComponents('ORG')[0] ?? [], ', '),
+    organization: joinNonEmpty(getStructuredValues('ORG')[0] ?? [], ', '),
     jobTitle: getTextValues(lines, 'TITLE')[0] ?? null,
     phoneNumbers: removeScheme(getTextValues(lines, 'TEL'), /^tel:/i),
     emails: removeScheme(getTextValues(lines, 'EMAIL'), /^mailto:/i),
-    addresses: getComponents('ADR').flatMap((address) => joinNonEmpty(address, ', ') ?? []),
+    addresses: getStructuredValues('ADR').flatMap((address) => joinNonEmpty(address, ', ') ?? []),
     websites: getTextValues(lines, 'URL').map(removeEscapes),
     note: getTextValues(lines, 'NOTE')[0] ?? null,
   };

@@ -1,14 +1,14 @@
 import { getQueryParameter } from '../../links/urlComponents.js';
 
-const NUMBER = String.raw`\s*([+-]?\d+(?:\.\d+)?)\s*`;
+const NUMBER = String.raw`\s*([+-]?(?:\d+(?:\.\d*)?|\.\d+))\s*`;
 /** Latitude, longitude, optional altitude, optional RFC 5870 parameters, optional query. */
 const GEO_PATTERN = new RegExp(
-  String.raw`^geo:${NUMBER},${NUMBER}(?:,${NUMBER})?(?:;[^?]*)?(?:\?(.*))?$`,
+  String.raw`^geo:${NUMBER},${NUMBER}(?:,(?:${NUMBER})?)?(?:;[^?]*)?(?:\?(.*))?$`,
   'i',
 );
 
 export function parseGeo(text) {
-  const match = GEO_PATTERN.exec(text.trim());
+  const match = GEO_PATTERN.exec(text.trim().replace(/^geo:\?(?=q=.)/i, 'geo:0,0?'));
   if (!match) {
     return null;
   }

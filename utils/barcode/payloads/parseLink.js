@@ -1,11 +1,12 @@
-import { parseWebUrl } from '../../links/parseWebUrl.js';
+import { parseWebAddress, parseWebUrl } from '../../links/parseWebUrl.js';
 import { readEscapedFields } from './escapedFields.js';
 import { parseDigitalLink } from './gs1.js';
 
-const URLTO_PATTERN = /^URLTO:(?:(?!https?:\/\/)([^:]*):)?(.+)$/i;
+/** The title ends before the scheme, or at the first colon when the address has no scheme. */
+const URLTO_PATTERN = /^URLTO:(?:(.*?):)??(https?:\/\/.+)$/i;
+const SCHEMELESS_URLTO_PATTERN = /^URLTO:(?:([^:]*):)?(.+)$/i;
 const URL_LABEL_PATTERN = /^UR[LI]:\s*/i;
 const BARE_WWW_PATTERN = /^www\.[^\s./]+\.[^\s./]/i;
-const ANY_SCHEME_PATTERN = /^[a-z][a-z0-9+-]*:/i;
 
 /** Returns the address and title inside a MEBKM or URLTO bookmark, or null. */
 function readBookmark(text) {
@@ -13,13 +14,8 @@ function readBookmark(text) {
   if (fields) {
     return { address: fields.getValue('URL') ?? '', title: fields.getValue('TITLE') };
   }
-  const match = URLTO_PATTERN.exec(text);
+  const match = URLTO_PATTERN.exec(text) ?? SCHEMELESS_URLTO_PATTERN.exec(text);
   return match && { address: match[2].trim(), title: match[1] || null };
-}
-
-/** Like parseWebUrl, for a field that is known to hold a web address and can omit the scheme. */
-export function parseWebAddress(address) {
-  return parseWebUrl(ANY_SCHEME_PATTERN.test(address) ? address : `https://${address}`);
 }
 
 /** A GS1 Digital Link stays a url, and also has the fields of a product. */
