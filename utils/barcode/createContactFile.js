@@ -1,6 +1,10 @@
 import ICAL from 'ical.js';
 
+import { splitPhysicalLines } from './payloads/contentLines.js';
 import { VCARD_START_PATTERN } from './payloads/parseContact.js';
+
+/** ical.js escapes only line feeds, but an importer also ends a property at a carriage return. */
+const BARE_CARRIAGE_RETURNS = /\r(?!\n)/g;
 
 function createTextProperties(name, values) {
   return values.filter(Boolean).map((value) => [name, {}, 'text', value]);
@@ -10,7 +14,7 @@ function createTextProperties(name, values) {
 export function createContactFile(contact, rawValue) {
   const scannedCard = rawValue.trim();
   if (VCARD_START_PATTERN.test(scannedCard) && /END:VCARD$/i.test(scannedCard)) {
-    return `${scannedCard.replace(/\r\n|\r|\n/g, '\r\n')}\r\n`;
+    return `${splitPhysicalLines(scannedCard).join('\r\n')}\r\n`;
   }
   const nameParts = (contact.name ?? '').split(' ');
   const familyName = nameParts.pop();
@@ -31,5 +35,5 @@ export function createContactFile(contact, rawValue) {
     ...contact.websites.map((website) => ['url', {}, 'uri', website.replace(/\s/g, '')]),
     ...createTextProperties('note', [contact.note]),
   ];
-  return ICAL.stringify(['vcard', properties, []]);
+  return ICAL.stringify(['vcard', properties, []]).replace(BARE_CARRIAGE_RETURNS, '');
 }

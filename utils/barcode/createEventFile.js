@@ -1,5 +1,8 @@
 import ICAL from 'ical.js';
 
+/** ical.js writes a rule without escaping it, so a line break in one would add a property. */
+const RECURRENCE_RULE_PATTERN = /^[\w=;,+-]+$/;
+
 function createTimeProperty(name, { dateTime, isAllDay, timeZone }) {
   if (isAllDay) {
     return [name, {}, 'date', dateTime.slice(0, 10)];
@@ -19,6 +22,9 @@ function createEndProperty({ end, duration }) {
 
 /** A calendar would reject the whole file for an invalid rule, so that rule is omitted. */
 function createRecurrenceProperty(recurrenceRule) {
+  if (!RECURRENCE_RULE_PATTERN.test(recurrenceRule)) {
+    return null;
+  }
   try {
     return ICAL.parse.property(`RRULE:${recurrenceRule}`);
   } catch {
