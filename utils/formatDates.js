@@ -1,6 +1,7 @@
 const DATE_STYLES = {
   time: { hour: 'numeric', minute: '2-digit' },
   shortDate: { day: 'numeric', month: 'short' },
+  month: { month: 'long', year: 'numeric' },
   date: { day: 'numeric', month: 'short', year: 'numeric' },
   dateTime: { day: 'numeric', month: 'short', year: 'numeric', hour: 'numeric', minute: '2-digit' },
 };
@@ -8,11 +9,12 @@ const DATE_STYLES = {
 // Creating an Intl formatter crosses into the platform on Hermes and is slow.
 const formatters = new Map();
 
-/** `style` is `time`, `shortDate`, `date` or `dateTime`. */
-export function formatTimestamp(timestamp, style, language) {
-  const key = `${language}:${style}`;
+/** `style` is a key of DATE_STYLES. `timeZone` defaults to that of the device. */
+export function formatTimestamp(timestamp, style, language, timeZone) {
+  const key = `${language}:${style}:${timeZone}`;
   if (!formatters.has(key)) {
-    formatters.set(key, new Intl.DateTimeFormat(language, DATE_STYLES[style]));
+    const options = timeZone ? { ...DATE_STYLES[style], timeZone } : DATE_STYLES[style];
+    formatters.set(key, new Intl.DateTimeFormat(language, options));
   }
   return formatters.get(key).format(timestamp);
 }

@@ -1,29 +1,28 @@
+import { formatTimestamp } from '../formatDates.js';
+
 const DAY_MS = 24 * 60 * 60 * 1000;
-const DATE_OPTIONS = { year: 'numeric', month: 'short', day: 'numeric' };
-const DATE_TIME_OPTIONS = { ...DATE_OPTIONS, hour: 'numeric', minute: '2-digit' };
 
 /** Formatting in UTC shows a time that has no offset exactly as it was written. */
-function formatAsWritten(timestamp, language, options) {
-  return new Intl.DateTimeFormat(language, { ...options, timeZone: 'UTC' }).format(timestamp);
+function formatAsWritten(timestamp, style, language) {
+  return formatTimestamp(timestamp, style, language, 'UTC');
 }
 
 /** Formats a GS1 date: `isoDate` is YYYY-MM-DD, or YYYY-MM for a whole month. */
 export function formatProductDate(isoDate, language) {
   const hasDay = isoDate.split('-').length === 3;
-  const options = hasDay ? DATE_OPTIONS : { year: 'numeric', month: 'long' };
-  return formatAsWritten(Date.parse(isoDate), language, options);
+  return formatAsWritten(Date.parse(isoDate), hasDay ? 'date' : 'month', language);
 }
 
 /** A UTC time is shown in the phone's zone, and any other as written, with its zone's name. */
 export function formatEventTime({ dateTime, isAllDay, timeZone }, language) {
   const timestamp = Date.parse(`${dateTime}Z`);
   if (isAllDay) {
-    return formatAsWritten(timestamp, language, DATE_OPTIONS);
+    return formatAsWritten(timestamp, 'date', language);
   }
   if (timeZone === 'UTC') {
-    return new Intl.DateTimeFormat(language, DATE_TIME_OPTIONS).format(timestamp);
+    return formatTimestamp(timestamp, 'dateTime', language);
   }
-  const text = formatAsWritten(timestamp, language, DATE_TIME_OPTIONS);
+  const text = formatAsWritten(timestamp, 'dateTime', language);
   return timeZone ? `${text} (${timeZone})` : text;
 }
 
@@ -32,5 +31,5 @@ export function formatEventEnd({ start, end }, language) {
   if (!end.isAllDay || end.dateTime === start?.dateTime) {
     return formatEventTime(end, language);
   }
-  return formatAsWritten(Date.parse(`${end.dateTime}Z`) - DAY_MS, language, DATE_OPTIONS);
+  return formatAsWritten(Date.parse(`${end.dateTime}Z`) - DAY_MS, 'date', language);
 }

@@ -1,4 +1,5 @@
 import { joinLines, joinParagraphs } from '../text/joinText.js';
+import { truncateText } from '../truncateText.js';
 
 const MAX_SUBTITLE_CHARACTERS = 120;
 
@@ -21,7 +22,7 @@ export function isTranslationStale(result, currentText) {
 
 export const ocrResult = {
   getSubtitle({ result }) {
-    return result.text.trim().slice(0, MAX_SUBTITLE_CHARACTERS).replace(/\s+/g, ' ');
+    return truncateText(result.text, MAX_SUBTITLE_CHARACTERS);
   },
 
   getSearchText({ result }) {

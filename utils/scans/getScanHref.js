@@ -1,7 +1,6 @@
-import { ScanStatus } from '../../constants/scans.js';
+import { isUnfinishedDocument } from '../document/documentRecord.js';
 
 /** The route that opens `scan`. A document that was never saved resumes in Crop. */
 export function getScanHref(scan) {
-  const isUnsavedDocument = scan.mode === 'document' && scan.status === ScanStatus.DRAFT;
-  return isUnsavedDocument ? `/crop/${scan.id}` : `/result/${scan.id}`;
+  return isUnfinishedDocument(scan) ? `/crop/${scan.id}` : `/result/${scan.id}`;
 }
