@@ -1,6 +1,6 @@
 import { getErrorCode } from './AppError.js';
 
-/** The one place where an error becomes text for the user. */
+/** Returns the user-facing text for the ErrorCode of `error`. */
 export function getErrorMessage(error, t) {
   return t(`errors.${getErrorCode(error)}`);
 }

@@ -24,11 +24,15 @@ export function estimateAspectRatio({ corners, width, height }) {
   );
 
   let best = { cost: Infinity };
-  for (let focal = MIN_FOCAL_LENGTH; focal <= MAX_FOCAL_LENGTH; focal += FOCAL_LENGTH_STEP) {
-    const { aspectRatio, axisCosine } = measurePageAxes(homography, focal);
+  for (
+    let focalLength = MIN_FOCAL_LENGTH;
+    focalLength <= MAX_FOCAL_LENGTH;
+    focalLength += FOCAL_LENGTH_STEP
+  ) {
+    const { aspectRatio, axisCosine } = measurePageAxes(homography, focalLength);
     const cost =
       (axisCosine / AXIS_COSINE_DEVIATION) ** 2 +
-      (Math.log(focal / TYPICAL_FOCAL_LENGTH) / LOG_FOCAL_LENGTH_DEVIATION) ** 2;
+      (Math.log(focalLength / TYPICAL_FOCAL_LENGTH) / LOG_FOCAL_LENGTH_DEVIATION) ** 2;
     if (cost < best.cost) {
       best = { cost, aspectRatio };
     }

@@ -2,7 +2,7 @@ import { decodePixels } from '../image/readPixels.js';
 import { DETECTION_LONG_SIDE_PX, detectPageCorners } from './detectPageCorners.js';
 import { clampPoint, getCornersProblem } from './quadrilateral.js';
 
-/** Moves each corner toward the opposite one, so that no sliver of the desk frames the page. */
+/** Moves each corner toward the opposite one, so that the crop includes no background. */
 const INSET_FRACTION = 0.005;
 
 /** Returns corners that Crop accepts, in the pixels of a photo of `size`, or null for no page. */

@@ -27,7 +27,7 @@ const LEVELS_SHADER_SOURCE = `
     return half4(tone, tone, tone, 1);
   }`;
 
-/** Paints the quadrilateral of `page`, turned by its rotation, over a rectangle of `size`. */
+/** Paints the quadrilateral of `page`, rotated by its rotation, over a rectangle of `size`. */
 export function createWarpShader({ photo, page, size }, track) {
   const scale = Math.max(size.width, size.height) / Math.max(...getSideLengths(page.corners));
   const neededLongSidePx = scale * Math.max(page.width, page.height);

@@ -7,12 +7,12 @@ function rotateVector({ x, y }, degrees) {
   return { x: x * cosine - y * sine, y: x * sine + y * cosine };
 }
 
-/** Maps between the pixels of `page`'s photo and a view that shows it turned, fitted and centered. */
+/** Maps between the pixels of `page`'s photo and a view that shows it rotated, fitted and centered. */
 export function createPhotoViewport(page, viewSize, padding) {
-  const turnedSize = rotateVector({ x: page.width, y: page.height }, page.rotation);
+  const rotatedSize = rotateVector({ x: page.width, y: page.height }, page.rotation);
   const scale = Math.min(
-    (viewSize.width - 2 * padding) / Math.abs(turnedSize.x),
-    (viewSize.height - 2 * padding) / Math.abs(turnedSize.y),
+    (viewSize.width - 2 * padding) / Math.abs(rotatedSize.x),
+    (viewSize.height - 2 * padding) / Math.abs(rotatedSize.y),
   );
 
   function toViewPoint({ x, y }) {

@@ -64,12 +64,12 @@ export function getCornersProblem({ corners, width, height }) {
   return isAreaTooSmall || isSideTooShort ? 'tooSmall' : null;
 }
 
-/** Returns the index of the corner that is at `turnedIndex` once the page is turned clockwise. */
-export function getCornerIndex(turnedIndex, rotationDegrees) {
-  return (turnedIndex + 4 - rotationDegrees / 90) % 4;
+/** Returns the index of the corner that is at `rotatedIndex` once the page is rotated clockwise. */
+export function getCornerIndex(rotatedIndex, rotationDegrees) {
+  return (rotatedIndex + 4 - rotationDegrees / 90) % 4;
 }
 
-/** Reorders `corners` so that the first is the top left of the page turned clockwise. */
+/** Reorders `corners` so that the first is the top left of the page rotated clockwise. */
 export function rotateCorners(corners, rotationDegrees) {
   return corners.map((_corner, index) => corners[getCornerIndex(index, rotationDegrees)]);
 }

@@ -8,7 +8,7 @@ import { createLevelsMap } from './illumination/createLevelsMap.js';
 import { createLevelsShader, createWarpShader } from './pageShaders.js';
 import { getRenderSize } from './pageSize.js';
 
-export const PAGE_THUMBNAIL_LONG_SIDE_PX = 480;
+const PAGE_THUMBNAIL_LONG_SIDE_PX = 480;
 /** The lighting is measured in JavaScript, at this size; only Skia touches the full-size page. */
 const ANALYSIS_LONG_SIDE_PX = 512;
 

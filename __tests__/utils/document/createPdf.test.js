@@ -5,7 +5,7 @@ import { readPdfPages } from '../../support/readPdfPages.js';
 test.each([
   ['A4', 210 / 297, 0, [595, 842]],
   ['Letter', 8.5 / 11, 0, [612, 792]],
-  ['turned A4', 210 / 297, 90, [842, 595]],
+  ['rotated A4', 210 / 297, 90, [842, 595]],
   ['receipt', 1 / 3, 0, [281, 842]],
   ['square', 1, 0, [595, 595]],
 ])(

@@ -3,7 +3,7 @@ import { createPhotoViewport, moveCorner } from '../../../utils/document/photoVi
 const VIEW_SIZE = { width: 220, height: 220 };
 const PAGE = { width: 1000, height: 2000, rotation: 0, corners: [{ x: 400, y: 400 }] };
 
-test('fits the turned photo inside the padding', () => {
+test('fits the rotated photo inside the padding', () => {
   const { toViewPoint } = createPhotoViewport({ ...PAGE, rotation: 90 }, VIEW_SIZE, 10);
 
   expect(toViewPoint({ x: 0, y: 0 })).toEqual({ x: 210, y: 60 });

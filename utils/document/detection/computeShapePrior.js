@@ -30,9 +30,9 @@ export function computeShapePrior(sides, { width, height }) {
   const center = { x: width / 2, y: height / 2 };
   // The focal length of a phone's main camera is close to the image's long side.
   const focalLength = Math.max(width, height);
-  const u = getVanishingDirection(lines[0], lines[2], center, focalLength);
-  const v = getVanishingDirection(lines[1], lines[3], center, focalLength);
-  const skew = u.x * v.x + u.y * v.y + u.z * v.z;
+  const xAxis = getVanishingDirection(lines[0], lines[2], center, focalLength);
+  const yAxis = getVanishingDirection(lines[1], lines[3], center, focalLength);
+  const skew = xAxis.x * yAxis.x + xAxis.y * yAxis.y + xAxis.z * yAxis.z;
   const isCentered = lines.every((line) => getSignedDistance(line, center) > 0);
 
   const areaWeight = Math.min(areaFraction, 1) ** AREA_EXPONENT;
