@@ -4,6 +4,7 @@ import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from 're
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '../constants/tokens';
 import { useTheme } from '../contexts/ThemeContext';
+import { ScreenToast } from './overlays/ScreenToast';
 
 /**
  * The frame of a screen: safe areas, keyboard avoidance, a fixed `header` and `footer`, and padded,
@@ -25,6 +26,7 @@ export function Screen({
   // Only iOS draws its tab bar over the screen, and then counts it in the inset.
   const bottomInset = isTab && Platform.OS !== 'ios' ? 0 : insets.bottom;
   const scrollsUnderInset = isScrollable && !footer && !bottomBar;
+  const contentInset = scrollsUnderInset ? bottomInset : 0;
 
   return (
     <KeyboardAvoidingView
@@ -33,26 +35,26 @@ export function Screen({
     >
       {isFocused && <StatusBar style={isDark ? 'light' : 'dark'} />}
       <View
-        style={[
-          styles.fill,
-          { paddingTop: insets.top, paddingBottom: scrollsUnderInset ? 0 : bottomInset },
-        ]}
+        style={[styles.fill, { paddingTop: insets.top, paddingBottom: bottomInset - contentInset }]}
       >
         {header}
-        {isScrollable ? (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[
-              styles.content,
-              scrollsUnderInset && { paddingBottom: SPACING.screen + bottomInset },
-              contentStyle,
-            ]}
-          >
-            {children}
-          </ScrollView>
-        ) : (
-          <View style={[styles.fill, contentStyle]}>{children}</View>
-        )}
+        <View style={styles.fill}>
+          {isScrollable ? (
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={[
+                styles.content,
+                { paddingBottom: SPACING.screen + contentInset },
+                contentStyle,
+              ]}
+            >
+              {children}
+            </ScrollView>
+          ) : (
+            <View style={[styles.fill, contentStyle]}>{children}</View>
+          )}
+          <ScreenToast position={{ bottom: contentInset + SPACING.md }} />
+        </View>
         {footer && <View style={styles.footer}>{footer}</View>}
         {bottomBar}
       </View>

@@ -1,12 +1,21 @@
 import { Keyboard } from 'react-native';
 import { createStore } from 'zustand/vanilla';
+import { DURATIONS_MS } from '../constants/tokens';
 
-/** The one toast and the one modal (a dialog or a sheet) that the root layout shows. */
+/** The one toast and the one modal (a dialog or a sheet) of the app. */
 export function createOverlayStore() {
   const store = createStore(() => ({ toast: null, modal: null }));
   let overlayCount = 0;
+  let toastTimer;
 
-  function showToast(toast) {
+  function hideToast() {
+    clearTimeout(toastTimer);
+    store.setState({ toast: null });
+  }
+
+  function showToast({ durationMs = DURATIONS_MS.toast, ...toast }) {
+    clearTimeout(toastTimer);
+    toastTimer = setTimeout(hideToast, durationMs);
     overlayCount += 1;
     store.setState({ toast: { ...toast, id: overlayCount } });
   }
@@ -29,5 +38,5 @@ export function createOverlayStore() {
     });
   }
 
-  return { ...store, showToast, openModal, hideToast: () => store.setState({ toast: null }) };
+  return { ...store, showToast, hideToast, openModal };
 }

@@ -3,6 +3,7 @@ import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DURATIONS_MS, SPACING } from '../../constants/tokens';
 import { useTheme } from '../../contexts/ThemeContext';
+import { Toast } from './Toast';
 
 /** The backdrop of a Dialog or a Sheet. Screen readers leave through the modal's own button. */
 export function ModalFrame({ title, justifyContent, onDismiss, children }) {
@@ -29,6 +30,7 @@ export function ModalFrame({ title, justifyContent, onDismiss, children }) {
       >
         {children}
       </KeyboardAvoidingView>
+      <Toast position={{ top: insets.top + SPACING.sm }} />
     </Animated.View>
   );
 }

@@ -11,7 +11,6 @@ import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { ModalBackground } from '../../components/overlays/ModalBackground';
 import { ModalHost } from '../../components/overlays/ModalHost';
-import { ToastHost } from '../../components/overlays/ToastHost';
 import { useTheme } from '../../contexts/ThemeContext';
 import { useNativeAppearance } from './useNativeAppearance';
 
@@ -22,7 +21,7 @@ const FONT_FILES = {
   Inter_700Bold,
   ...Ionicons.font,
 };
-// Stack screens, not native modals, which would cover the toast and dialog hosts on iOS.
+// Stack screens, not native modals, which would cover ModalHost on iOS.
 const SLIDE_UP = { animation: 'slide_from_bottom' };
 // On iOS 26 a swipe anywhere goes back by default, which competes with dragging the color crosshair.
 const CAMERA_OPTIONS = { animation: 'fade', fullScreenGestureEnabled: false };
@@ -59,7 +58,6 @@ export function RootLayout() {
         </Stack>
       </ModalBackground>
       <ModalHost />
-      <ToastHost />
     </GestureHandlerRootView>
   );
 }

@@ -1,8 +1,5 @@
-import { usePathname } from 'expo-router';
-import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { DURATIONS_MS, RADII, SIZES, SPACING } from '../../constants/tokens';
 import { useOverlayStore } from '../../contexts/OverlayContext';
@@ -11,31 +8,26 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { AppText } from '../AppText';
 import { TextButton } from '../TextButton';
 
-/** Clears a tab bar, a footer button, or the camera's top bar. */
-const EDGE_OFFSET = 88;
-
-function Toast({ toast, onHide }) {
-  const { message, actionLabel, onAction, durationMs = DURATIONS_MS.toast } = toast;
+/** The current toast, if there is one. `position` is its `top` or `bottom` within the parent. */
+export function Toast({ position }) {
   const { colors } = useTheme();
-  const insets = useSafeAreaInsets();
-  const isOverCamera = usePathname() === '/camera';
-  const position = isOverCamera
-    ? { top: insets.top + EDGE_OFFSET }
-    : { bottom: insets.bottom + EDGE_OFFSET };
-  useAnnouncement(message);
+  const overlayStore = useOverlayStore();
+  const toast = useStore(overlayStore, (state) => state.toast);
+  useAnnouncement(toast?.message);
 
-  useEffect(() => {
-    const timer = setTimeout(onHide, durationMs);
-    return () => clearTimeout(timer);
-  }, [durationMs, onHide]);
+  if (!toast) {
+    return null;
+  }
+  const { id, message, actionLabel, onAction } = toast;
 
   function runAction() {
-    onHide();
+    overlayStore.hideToast();
     return onAction();
   }
 
   return (
     <Animated.View
+      key={id}
       role="status"
       aria-live="polite"
       entering={FadeIn.duration(DURATIONS_MS.normal)}
@@ -52,12 +44,6 @@ function Toast({ toast, onHide }) {
       {onAction && <TextButton label={actionLabel} color="toastAction" onPress={runAction} />}
     </Animated.View>
   );
-}
-
-export function ToastHost() {
-  const overlayStore = useOverlayStore();
-  const toast = useStore(overlayStore, (state) => state.toast);
-  return toast && <Toast key={toast.id} toast={toast} onHide={overlayStore.hideToast} />;
 }
 
 const styles = StyleSheet.create({
