@@ -1,17 +1,17 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import { useIsFocused, useRouter } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { AppText } from '../../components/AppText';
+import { ScreenToast } from '../../components/overlays/ScreenToast';
 import { Spinner } from '../../components/Spinner';
 import { SPACING } from '../../constants/tokens';
-import { useTheme } from '../../contexts/ThemeContext';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useToast } from '../../hooks/useToast';
 import { CameraButton } from './CameraButton';
 import { useCamera } from './CameraContext';
+import { CameraHint } from './CameraHint';
+import { CameraScrims } from './CameraScrims';
 import { CameraTopBar } from './CameraTopBar';
 import { CameraUnavailable } from './CameraUnavailable';
 import { ModeSwitcher } from './ModeSwitcher';
@@ -28,10 +28,12 @@ import { useCaptureActions } from './useCaptureActions';
  * - `onBusyChange(isBusy)` brackets a capture or an import, the open picker included.
  * - `confirmLeave()` is asked before closing and before a mode change.
  * - `backdrop` covers the whole preview, `guide` the area between the bars; `children` stand above
- *   the hint, `trailing` beside the shutter, and `fallbackActions` in the states without a camera.
+ *   the hint, `hintLeading` before it, `trailing` beside the shutter, and `fallbackActions` in the
+ *   states without a camera.
  */
 export function CaptureControls({
   hint,
+  hintLeading,
   shutterLabel,
   shutterIcon,
   onPhoto,
@@ -49,7 +51,6 @@ export function CaptureControls({
   children,
 }) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const { mode, permission, hasError, isReady } = useCamera();
   const { showToast } = useToast();
   const router = useRouter();
@@ -89,25 +90,15 @@ export function CaptureControls({
     <View style={[styles.fill, { paddingTop: insets.top }]}>
       {isFocused && <StatusBar style="light" />}
       {backdrop}
+      <CameraScrims />
       <CameraTopBar />
-      <View style={styles.fill}>{guide}</View>
-      <LinearGradient
-        colors={[colors.cameraScrimClear, colors.backdrop, colors.cameraScrim]}
-        locations={[0, 0.2, 1]}
-        style={[styles.bottom, { paddingBottom: insets.bottom + SPACING.screen }]}
-      >
+      <View style={styles.fill}>
+        {guide}
+        <ScreenToast position={{ top: SPACING.sm }} />
+      </View>
+      <View style={[styles.bottom, { paddingBottom: insets.bottom + SPACING.screen }]}>
         {children}
-        {Boolean(hint) && (
-          <AppText
-            aria-live="polite"
-            variant="bodyMedium"
-            color="onFill"
-            isCentered
-            style={styles.hint}
-          >
-            {hint}
-          </AppText>
-        )}
+        {Boolean(hint) && <CameraHint text={hint} leading={hintLeading} />}
         {!isModeLocked && <ModeSwitcher mode={mode} onSelect={selectMode} />}
         <View style={styles.actions}>
           <View style={styles.side}>
@@ -129,15 +120,19 @@ export function CaptureControls({
           {!hasShutter && isBusy && <Spinner color="onFill" size="large" />}
           <View style={styles.side}>{trailing}</View>
         </View>
-      </LinearGradient>
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   fill: { flex: 1, pointerEvents: 'box-none' },
-  bottom: { alignItems: 'center', gap: SPACING.md, paddingTop: 40 },
-  hint: { paddingHorizontal: SPACING.lg },
+  bottom: {
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingTop: SPACING.md,
+    pointerEvents: 'box-none',
+  },
   actions: {
     alignSelf: 'stretch',
     minHeight: SHUTTER_SIZE,

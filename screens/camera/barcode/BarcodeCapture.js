@@ -21,7 +21,7 @@ export function BarcodeCapture() {
   const scan = useScan(useLocalSearchParams().scanId);
   const reanalyzedScan = scan?.mode === 'barcode' ? scan : null;
   const isContinuous = useStore(settings, (state) => state.isContinuousScan) && !reanalyzedScan;
-  const { collectedScans } = useCollectedScans();
+  const { collectedScans, summary } = useCollectedScans();
   const [isImporting, setIsImporting] = useState(false);
 
   const { importImage, isReadingSavedImage, decoderView } = useBarcodeImport({
@@ -31,7 +31,18 @@ export function BarcodeCapture() {
   const isPaused = isImporting || isReadingSavedImage;
   const targetBarcode = useLiveScan({ reanalyzedScan, isContinuous, isPaused });
 
-  const liveHint = t(isContinuous ? 'barcode.capture.continuousHint' : 'barcode.capture.hint');
+  const hasSummary = isContinuous && collectedScans.length > 0;
+
+  function getHint() {
+    if (decoderView) {
+      return t('barcode.capture.reading');
+    }
+    if (hasSummary) {
+      return null;
+    }
+    return t(isContinuous ? 'barcode.capture.continuousHint' : 'barcode.capture.hint');
+  }
+
   const continuousSwitch = (
     <CameraButton
       role="switch"
@@ -54,7 +65,7 @@ export function BarcodeCapture() {
     <>
       {decoderView}
       <CaptureControls
-        hint={decoderView ? t('barcode.capture.reading') : liveHint}
+        hint={getHint()}
         backdrop={<Reticle barcode={targetBarcode} />}
         onImport={([uri]) => importImage(uri)}
         onBusyChange={setIsImporting}
@@ -63,7 +74,7 @@ export function BarcodeCapture() {
         trailing={!reanalyzedScan && continuousSwitch}
         fallbackActions={collectedScans.length > 0 && collectionButton}
       >
-        {isContinuous && <CollectionSummary />}
+        {hasSummary && <CollectionSummary collectedScans={collectedScans} summary={summary} />}
       </CaptureControls>
     </>
   );

@@ -6,19 +6,21 @@ import { Icon } from '../../../components/Icon';
 import { IconTile } from '../../../components/IconTile';
 import { Touchable } from '../../../components/Touchable';
 import { RADII, SIZES, SPACING } from '../../../constants/tokens';
+import { MAX_BAR_FONT_SCALE } from '../../../constants/typography';
 import { useTheme } from '../../../contexts/ThemeContext';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
-import { useCollectedScans } from '../../../hooks/useCollectedScans';
 import { describeBarcode } from '../../../utils/barcode/describeBarcode';
 
 function selectLaterScan(first, second) {
   return second.collection.lastScannedAt > first.collection.lastScannedAt ? second : first;
 }
 
-function SummaryButton({ scan, summary }) {
+/** The last counted code and the totals. `collectedScans` is not empty. */
+export function CollectionSummary({ collectedScans, summary }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const router = useRouter();
+  const scan = collectedScans.reduce(selectLaterScan);
   const countText = t('barcode.collection.count', { count: scan.collection.count });
   useAnnouncement(`${scan.title} ${countText}`);
 
@@ -30,12 +32,19 @@ function SummaryButton({ scan, summary }) {
     >
       <IconTile icon={describeBarcode(scan.result).icon} size={40} />
       <View aria-live="polite" style={styles.texts}>
-        <AppText variant="bodyMedium" color="onFill" numberOfLines={1}>
+        <AppText
+          variant="bodyMedium"
+          color="onFill"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        >
           {scan.title}
         </AppText>
-        <AppText variant="footnote">{summary}</AppText>
+        <AppText variant="footnote" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+          {summary}
+        </AppText>
       </View>
-      <AppText variant="subtitle" color="onFill">
+      <AppText variant="subtitle" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} color="onFill">
         {countText}
       </AppText>
       <Icon name="chevron-forward" size={18} color="onFill" />
@@ -43,24 +52,16 @@ function SummaryButton({ scan, summary }) {
   );
 }
 
-/** The last counted code and the totals of continuous scanning, if there are any. */
-export function CollectionSummary() {
-  const { collectedScans, summary } = useCollectedScans();
-  if (collectedScans.length === 0) {
-    return null;
-  }
-  return <SummaryButton scan={collectedScans.reduce(selectLaterScan)} summary={summary} />;
-}
-
 const styles = StyleSheet.create({
   button: {
     alignSelf: 'stretch',
-    minHeight: SIZES.tallRow,
+    minHeight: SIZES.row,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,
     marginHorizontal: SPACING.screen,
-    padding: SPACING.md,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.sm,
     borderRadius: RADII.group,
     borderWidth: 1,
   },

@@ -26,7 +26,10 @@ function Brackets({ frame, isClosed }) {
   return (
     <Animated.View style={[styles.brackets, frameStyle]}>
       <View
-        style={[styles.scrim, { boxShadow: `0 0 0 ${SCRIM_SPREAD_POINTS}px ${colors.backdrop}` }]}
+        style={[
+          styles.scrim,
+          { boxShadow: `0 0 0 ${SCRIM_SPREAD_POINTS}px ${colors.cameraShade}` },
+        ]}
       />
       <Animated.View style={[styles.fill, { backgroundColor: colors.accent }, fillStyle]} />
       <FramingGuide color={isClosed ? 'accent' : 'onFill'} style={StyleSheet.absoluteFill} />

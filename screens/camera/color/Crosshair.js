@@ -13,7 +13,11 @@ export function Crosshair({ hex, size, isFrozen, style }) {
   const isWhiteVisible = !hex || getContrast(hex, WHITE).level !== 'fail';
   return (
     <View
-      style={[styles.outline, { width: size, height: size, borderColor: colors.backdrop }, style]}
+      style={[
+        styles.outline,
+        { width: size, height: size, borderColor: colors.cameraShade },
+        style,
+      ]}
     >
       <View
         style={[styles.ring, { borderColor: colors.onFill }, isFrozen && { backgroundColor: hex }]}

@@ -4,12 +4,12 @@ import { AppText } from '../../../components/AppText';
 import { Swatch } from '../../../components/color/Swatch';
 import { Touchable } from '../../../components/Touchable';
 import { RADII, SPACING } from '../../../constants/tokens';
+import { MAX_BAR_FONT_SCALE } from '../../../constants/typography';
 import { useTheme } from '../../../contexts/ThemeContext';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { getColorName } from '../../../utils/color/getColorName';
 
 const EMPTY_HEX = '#······';
-const MAX_FONT_SCALE = 1.5;
 const CAPTION_KEYS = {
   reading: 'color.capture.reading',
   live: 'color.capture.freeze',
@@ -42,10 +42,10 @@ export function LiveReadout({ status, sample, onPress }) {
     >
       <Swatch hex={sample?.hex} style={[styles.swatch, { borderColor: colors.onFill }]} />
       <View style={styles.texts}>
-        <AppText variant="mono" color="onFill" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        <AppText variant="mono" color="onFill" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
           {sample?.hex ?? EMPTY_HEX}
         </AppText>
-        <AppText variant="caption" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        <AppText variant="caption" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
           {caption}
         </AppText>
       </View>

@@ -26,15 +26,16 @@ export function LastPageThumbnail({ pages }) {
 }
 
 const styles = StyleSheet.create({
-  container: { position: 'absolute', right: 46, bottom: 22, pointerEvents: 'none' },
-  image: { width: 52, height: 68, borderRadius: RADII.badge, borderWidth: 2 },
+  // The hint's row keeps its height, so the first page does not move the framing guide.
+  container: { marginVertical: -SPACING.xs },
+  image: { width: 36, height: 44, borderRadius: RADII.badge, borderWidth: 2 },
   count: {
     position: 'absolute',
     top: -SPACING.sm,
     right: -SPACING.sm,
-    minWidth: 22,
-    paddingHorizontal: 5,
-    paddingVertical: 3,
+    minWidth: 18,
+    paddingHorizontal: SPACING.xs,
+    paddingVertical: 1,
     borderRadius: RADII.pill,
   },
 });

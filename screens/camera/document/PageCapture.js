@@ -70,6 +70,7 @@ export function PageCapture({ editedScanId }) {
   return (
     <CaptureControls
       hint={getHint()}
+      hintLeading={scan && <LastPageThumbnail pages={pages} />}
       onPhoto={addPages}
       onImport={addPages}
       importLimit={MAX_DOCUMENT_PAGE_COUNT - pages.length}
@@ -87,7 +88,6 @@ export function PageCapture({ editedScanId }) {
       guide={
         <>
           <FramingGuide />
-          {scan && <LastPageThumbnail pages={pages} />}
           {resumeOffer && <View style={styles.resumeOffer}>{resumeOffer}</View>}
         </>
       }
