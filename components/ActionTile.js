@@ -1,21 +1,33 @@
 import { StyleSheet, View } from 'react-native';
 import { RADII, SIZES, SPACING } from '../constants/tokens';
+import { MAX_BAR_FONT_SCALE, MAX_FONT_SCALE } from '../constants/typography';
 import { useTheme } from '../contexts/ThemeContext';
+import { useIsLargeType } from '../hooks/useIsLargeType';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
-/** A secondary action inside a card: an icon above a short label. */
-export function ActionTile({ icon, label, style, ...touchableProps }) {
+/** A secondary action: an icon above a short label. `isInBar` makes it compact, for a toolbar. */
+export function ActionTile({ icon, label, isInBar, ...touchableProps }) {
   const { colors } = useTheme();
+  const isHalfWidth = useIsLargeType() && !isInBar;
   return (
     <Touchable
       aria-label={label}
-      style={[styles.tile, { backgroundColor: colors.control }, style]}
+      style={[
+        styles.tile,
+        isInBar && styles.compact,
+        isHalfWidth && styles.halfWidth,
+        { backgroundColor: colors.control },
+      ]}
       {...touchableProps}
     >
       <Icon name={icon} />
-      <AppText variant="badge" isCentered>
+      <AppText
+        variant="badge"
+        isCentered
+        maxFontSizeMultiplier={isInBar ? MAX_BAR_FONT_SCALE : MAX_FONT_SCALE}
+      >
         {label}
       </AppText>
     </Touchable>
@@ -40,4 +52,13 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm,
     borderRadius: RADII.control,
   },
+  // Five fit one row of a 320-point screen.
+  compact: {
+    minWidth: 54,
+    minHeight: SIZES.button,
+    gap: 2,
+    paddingHorizontal: 2,
+    paddingVertical: SPACING.xs,
+  },
+  halfWidth: { minWidth: '45%' },
 });

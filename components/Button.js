@@ -6,13 +6,17 @@ import { Icon } from './Icon';
 import { Spinner } from './Spinner';
 import { Touchable } from './Touchable';
 
-/** `secondary` belongs inside a card or a dialog, and `outline` on the screen's background. */
+/**
+ * `secondary` belongs inside a card or a dialog, and `outline` on the screen's background.
+ * `destructive` is a main action that deletes, and `danger` one that stands beside a `primary`.
+ */
 const VARIANTS = {
   primary: { fill: 'accent', border: 'accent', content: 'onFill' },
   secondary: { fill: 'control', border: 'control', content: 'text' },
   outline: { fill: 'card', border: 'border', content: 'text' },
   plain: { fill: 'transparent', border: 'transparent', content: 'accentText' },
   warning: { fill: 'warningTint', border: 'warningTint', content: 'warningText' },
+  danger: { fill: 'errorTint', border: 'errorTint', content: 'errorText' },
   destructive: { fill: 'destructive', border: 'destructive', content: 'onFill' },
 };
 

@@ -1,6 +1,8 @@
+import { Children } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SIZES, SPACING } from '../constants/tokens';
+import { MAX_BAR_FONT_SCALE } from '../constants/typography';
 import { useGoBack } from '../hooks/useGoBack';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
@@ -15,6 +17,7 @@ const BACK_BUTTONS = {
 export function ScreenHeader({ title, backStyle = 'back', onBack, children }) {
   const { t } = useTranslation();
   const goBack = useGoBack();
+  const actionCount = Math.max(1, Children.toArray(children).length);
   const { icon, labelKey } = BACK_BUTTONS[backStyle];
 
   return (
@@ -23,11 +26,19 @@ export function ScreenHeader({ title, backStyle = 'back', onBack, children }) {
         <IconButton icon={icon} label={t(labelKey)} onPress={onBack ?? goBack} />
       </View>
       {Boolean(title) && (
-        <AppText role="heading" variant="header" numberOfLines={1} style={styles.title}>
+        <AppText
+          role="heading"
+          variant="header"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          style={styles.title}
+        >
           {title}
         </AppText>
       )}
-      <View style={[styles.side, styles.end, children && styles.endWithActions]}>{children}</View>
+      <View style={[styles.side, styles.end, { minWidth: actionCount * SIZES.touchTarget }]}>
+        {children}
+      </View>
     </View>
   );
 }
@@ -41,6 +52,5 @@ const styles = StyleSheet.create({
   },
   side: { flex: 1, minWidth: SIZES.touchTarget, flexDirection: 'row' },
   end: { justifyContent: 'flex-end' },
-  endWithActions: { minWidth: 2 * SIZES.touchTarget },
   title: { flexShrink: 1 },
 });

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { RADII, SIZES, SPACING } from '../constants/tokens';
+import { MAX_BAR_FONT_SCALE } from '../constants/typography';
 import { useTheme } from '../contexts/ThemeContext';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
@@ -23,7 +24,12 @@ export function SegmentedControl({ label, options, value, onChange }) {
             onPress={() => onChange(option.value)}
             style={[styles.segment, isSelected && { backgroundColor: colors.text }]}
           >
-            <AppText variant="section" color={isSelected ? 'background' : 'text'} isCentered>
+            <AppText
+              variant="section"
+              color={isSelected ? 'background' : 'text'}
+              isCentered
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            >
               {option.label}
             </AppText>
           </Touchable>

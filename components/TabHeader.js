@@ -1,12 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 import { SIZES, SPACING } from '../constants/tokens';
+import { MAX_BAR_FONT_SCALE } from '../constants/typography';
 import { AppText } from './AppText';
 
 /** The large title of a tab. `children` are its actions. */
 export function TabHeader({ title, children }) {
   return (
     <View style={styles.header}>
-      <AppText role="heading" variant="tabTitle" maxFontSizeMultiplier={1.4}>
+      <AppText role="heading" variant="tabTitle" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
         {title}
       </AppText>
       <View style={styles.actions}>{children}</View>
@@ -25,5 +26,5 @@ const styles = StyleSheet.create({
     columnGap: SPACING.sm,
     paddingHorizontal: SPACING.screen,
   },
-  actions: { flexDirection: 'row', alignItems: 'center' },
+  actions: { flexDirection: 'row', alignItems: 'center', marginLeft: 'auto' },
 });

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { Dialog } from './overlays/Dialog';
 import { useStores } from '../contexts/StoresContext';
 import { useDialogs } from '../hooks/useDialogs';
 import { useToast } from '../hooks/useToast';
+import { Dialog } from './overlays/Dialog';
 
 /** Returns `confirmLeave(scanId)`, which asks about unsaved pages and resolves to whether to leave. */
 export function useConfirmLeaveDocument() {
@@ -28,7 +28,7 @@ export function useConfirmLeaveDocument() {
           { label: t('document.leave.keep'), variant: 'primary', onPress: () => close('keep') },
           {
             label: t(`document.leave.${kind}.discard`, { count }),
-            variant: 'destructive',
+            variant: 'danger',
             onPress: () => close('discard'),
           },
           { label: t('common.cancel'), onPress: () => close() },

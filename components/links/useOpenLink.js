@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { LinkDetails } from './LinkDetails';
 import { useServices } from '../../contexts/ServicesContext';
-import { parseWebUrl } from '../../utils/links/parseWebUrl';
 import { useDialogs } from '../../hooks/useDialogs';
 import { useToast } from '../../hooks/useToast';
+import { parseWebUrl } from '../../utils/links/parseWebUrl';
+import { LinkDetails } from './LinkDetails';
 
 /** Returns `openAppUrl(url)`, which does not ask first: pass only URLs that the app has built. */
 export function useOpenAppUrl() {

@@ -7,7 +7,10 @@ import { Button } from '../Button';
 import { Card } from '../Card';
 import { ModalFrame } from './ModalFrame';
 
-/** `actions` is a list of Button props. Two stand side by side if they fit; more are stacked. */
+/**
+ * `actions` is a list of Button props. Two stand side by side if they fit; more are stacked.
+ * They stay in view while long content scrolls.
+ */
 export function Dialog({ title, message, actions, onDismiss, children }) {
   const insets = useSafeAreaInsets();
   const isRow = actions.length <= 2;
@@ -22,26 +25,26 @@ export function Dialog({ title, message, actions, onDismiss, children }) {
           </AppText>
           {Boolean(message) && <AppText color="secondaryText">{message}</AppText>}
           {children}
-          <View style={[styles.actions, isRow && styles.actionRow]}>
-            {actions.map((action) => (
-              <Button
-                key={action.label}
-                variant="secondary"
-                style={isRow && styles.rowAction}
-                {...action}
-              />
-            ))}
-          </View>
         </ScrollView>
+        <View style={[styles.actions, isRow && styles.actionRow]}>
+          {actions.map((action) => (
+            <Button
+              key={action.label}
+              variant="secondary"
+              style={isRow && styles.rowAction}
+              {...action}
+            />
+          ))}
+        </View>
       </Card>
     </ModalFrame>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { width: '88%', maxWidth: 380, flexShrink: 1, padding: 0, overflow: 'hidden' },
-  content: { gap: SPACING.md, padding: SPACING.card },
-  actions: { gap: SPACING.sm, marginTop: SPACING.xs },
+  card: { width: '88%', maxWidth: 380, flexShrink: 1, gap: 0, padding: 0, overflow: 'hidden' },
+  content: { gap: SPACING.md, padding: SPACING.card, paddingBottom: SPACING.xs },
+  actions: { gap: SPACING.sm, padding: SPACING.card, paddingTop: SPACING.md },
   actionRow: { flexDirection: 'row', flexWrap: 'wrap-reverse' },
   rowAction: { flexGrow: 1, minWidth: '45%', maxWidth: '100%' },
 });

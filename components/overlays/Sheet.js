@@ -58,5 +58,5 @@ const styles = StyleSheet.create({
     paddingLeft: SPACING.screen,
     paddingRight: SPACING.sm,
   },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0, paddingVertical: SPACING.sm },
 });

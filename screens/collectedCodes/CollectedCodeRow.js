@@ -9,6 +9,7 @@ import { Touchable } from '../../components/Touchable';
 import { RADII, SIZES, SPACING } from '../../constants/tokens';
 import { useStores } from '../../contexts/StoresContext';
 import { useTheme } from '../../contexts/ThemeContext';
+import { useIsLargeType } from '../../hooks/useIsLargeType';
 import { useToast } from '../../hooks/useToast';
 import { getBarcodeSubtitle } from '../../utils/barcode/describeBarcode';
 
@@ -18,6 +19,7 @@ export const CollectedCodeRow = memo(function CollectedCodeRow({ scan }) {
   const router = useRouter();
   const { barcodeCollection, scans } = useStores();
   const { showUndoToast } = useToast();
+  const isLargeType = useIsLargeType();
   const { id, title, collection } = scan;
 
   async function removeFromList() {
@@ -29,7 +31,10 @@ export const CollectedCodeRow = memo(function CollectedCodeRow({ scan }) {
 
   return (
     <Card style={styles.row}>
-      <Touchable onPress={() => router.navigate(`/result/${id}`)} style={styles.texts}>
+      <Touchable
+        onPress={() => router.navigate(`/result/${id}`)}
+        style={[styles.texts, isLargeType && styles.fullWidth]}
+      >
         <AppText variant="bodyMedium" numberOfLines={2}>
           {title}
         </AppText>
@@ -70,6 +75,7 @@ export const CollectedCodeRow = memo(function CollectedCodeRow({ scan }) {
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     gap: SPACING.sm,
     padding: SPACING.md,
@@ -77,6 +83,7 @@ const styles = StyleSheet.create({
     borderRadius: RADII.group,
   },
   texts: { flex: 1, minHeight: SIZES.touchTarget, justifyContent: 'center' },
+  fullWidth: { minWidth: '100%' },
   stepper: { flexDirection: 'row', alignItems: 'center', borderRadius: RADII.control },
   count: { minWidth: SPACING.card, fontVariant: ['tabular-nums'] },
 });

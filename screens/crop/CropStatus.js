@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
+import { MAX_BAR_FONT_SCALE } from '../../constants/typography';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { findInvalidPageIndex } from '../../utils/document/documentRecord';
 import { getCornersProblem, hasBoundsCorners } from '../../utils/document/quadrilateral';
@@ -42,7 +43,13 @@ export function CropStatus(props) {
   return (
     <View aria-live="polite" style={styles.status}>
       {icon && <Icon name={icon} size={16} color={color} />}
-      <AppText variant="footnote" color={color} isCentered style={styles.message}>
+      <AppText
+        variant="footnote"
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        color={color}
+        isCentered
+        style={styles.message}
+      >
         {message}
       </AppText>
     </View>

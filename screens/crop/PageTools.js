@@ -1,17 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ActionTile } from '../../components/ActionTile';
-import { SIZES, SPACING } from '../../constants/tokens';
+import { SPACING } from '../../constants/tokens';
 import {
   getBoundsCorners,
   getCornersProblem,
   hasBoundsCorners,
   hasSameCorners,
 } from '../../utils/document/quadrilateral';
-
-function Tool(props) {
-  return <ActionTile style={styles.tool} {...props} />;
-}
 
 export function PageTools({
   page,
@@ -29,29 +25,33 @@ export function PageTools({
 
   return (
     <View style={styles.row}>
-      <Tool
+      <ActionTile
+        isInBar
         icon={isPreviewShown ? 'crop-outline' : 'eye-outline'}
         label={isPreviewShown ? t('document.crop') : t('document.preview')}
         disabled={getCornersProblem(page) !== null}
         onPress={onTogglePreview}
       />
       {canRestoreDetection ? (
-        <Tool
+        <ActionTile
+          isInBar
           icon="scan-outline"
           label={t('document.auto')}
           onPress={() => onChangeCorners(page.detectedCorners)}
         />
       ) : (
-        <Tool
+        <ActionTile
+          isInBar
           icon="expand-outline"
           label={t('document.noCrop')}
           disabled={hasBoundsCorners(page)}
           onPress={() => onChangeCorners(getBoundsCorners(page))}
         />
       )}
-      <Tool icon="refresh-outline" label={t('document.rotate')} onPress={onRotate} />
-      <Tool icon="camera-outline" label={t('document.retake')} onPress={onRetake} />
-      <Tool
+      <ActionTile isInBar icon="refresh-outline" label={t('document.rotate')} onPress={onRotate} />
+      <ActionTile isInBar icon="camera-outline" label={t('document.retake')} onPress={onRetake} />
+      <ActionTile
+        isInBar
         icon="swap-vertical-outline"
         label={t('document.reorder')}
         disabled={pageCount < 2}
@@ -61,14 +61,6 @@ export function PageTools({
   );
 }
 
-// Five tools fit one row of a 320-point screen.
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs },
-  tool: {
-    minWidth: 54,
-    minHeight: SIZES.button,
-    gap: 2,
-    paddingHorizontal: 2,
-    paddingVertical: SPACING.xs,
-  },
 });

@@ -61,24 +61,28 @@ export function SelectionActions({ selectedScans, onDone }) {
     <Card style={styles.bar}>
       <ActionTileRow>
         <ActionTile
+          isInBar
           icon={areAllFavorites ? 'star' : 'star-outline'}
           label={areAllFavorites ? t('history.unfavorite') : t('common.favorite')}
           disabled={isEmpty}
           onPress={toggleFavorites}
         />
         <ActionTile
+          isInBar
           icon="share-outline"
           label={t('common.share')}
           disabled={isEmpty}
           onPress={() => shareScans(selectedScans)}
         />
         <ActionTile
+          isInBar
           icon="documents-outline"
           label={t('history.merge')}
           disabled={isEmpty}
           onPress={mergeDocuments}
         />
         <ActionTile
+          isInBar
           icon="trash-outline"
           label={t('common.delete')}
           disabled={isEmpty}

@@ -30,7 +30,7 @@ export function PaletteHeader({ palette, title, onDelete }) {
   return (
     <ScreenHeader title={title}>
       <IconButton
-        icon="pencil-outline"
+        icon="create-outline"
         size={22}
         label={t('color.palettes.rename')}
         onPress={renamePalette}

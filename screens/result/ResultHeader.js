@@ -43,7 +43,7 @@ export function ResultHeader({ scan, onDelete }) {
       },
     ];
     const options = [
-      { icon: 'pencil-outline', label: t('common.rename'), run: renameScan },
+      { icon: 'create-outline', label: t('common.rename'), run: renameScan },
       ...(getShareText() ? textOptions : []),
       { icon: 'refresh-outline', label: t('result.actions.reanalyze'), run: reanalyzeScan },
       ...(sendToToolOption ? [sendToToolOption] : []),
