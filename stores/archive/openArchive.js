@@ -1,10 +1,10 @@
 import { ErrorCode } from '../../functions/shared/errorCodes.js';
 import { AppError } from '../../utils/AppError.js';
 import { assertManifest, MANIFEST_NAME } from '../../utils/archive/archiveFormat.js';
-import { assertImportableScan } from '../../utils/archive/assertImportableScan.js';
 import { readZipDirectory } from '../../utils/archive/readZipDirectory.js';
 import { readZipEntry } from '../../utils/archive/readZipEntry.js';
 import { createTaskPacer } from '../../utils/createTaskPacer.js';
+import { validateImportedScan } from '../../utils/scans/validateImportedScan.js';
 import { isPaletteRecord } from '../palettes/createPaletteStore.js';
 import { parseStoredJson } from '../parseStoredJson.js';
 
@@ -52,7 +52,10 @@ export async function openArchive(reader, { signal }) {
     if (!Array.isArray(records)) {
       throw new AppError(ErrorCode.ARCHIVE_DAMAGED, 'A records entry is not an array');
     }
-    records.forEach(assertImportableScan);
+    const errorCode = records.map(validateImportedScan).find(Boolean);
+    if (errorCode) {
+      throw new AppError(errorCode, 'A records entry holds an invalid scan');
+    }
     scanRecords.push(...records);
   }
 

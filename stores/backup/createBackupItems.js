@@ -1,4 +1,5 @@
-import { isScanRecord } from '../../utils/scans/scanRecord.js';
+import { hasSafePaths } from '../../utils/scans/scanFilePaths.js';
+import { validateImportedScan } from '../../utils/scans/validateImportedScan.js';
 import { isPaletteRecord } from '../palettes/createPaletteStore.js';
 
 const PALETTE_PREFIX = 'palette-';
@@ -32,8 +33,10 @@ export function createBackupItems({ scans, palettes }) {
   }
 
   function isValidItem(recordId, value) {
-    const isValid = isPaletteRecordId(recordId) ? isPaletteRecord : isScanRecord;
-    return isValid(value) && getSiblingRecordId(recordId, value.id) === recordId;
+    const isValid = isPaletteRecordId(recordId)
+      ? isPaletteRecord(value) && hasSafePaths(value)
+      : validateImportedScan(value) === null;
+    return isValid && getSiblingRecordId(recordId, value.id) === recordId;
   }
 
   /** Resolves to null when an existing item is kept. Only a scan stores `syncFields`. */

@@ -6,7 +6,6 @@ import {
   findFileName,
   getCloudKey,
   getLocalPath,
-  hasSafePaths,
   hasSameContent,
   ITEM_BASE_NAME,
   listBaseNames,
@@ -15,7 +14,7 @@ import {
 import { parseStoredJson } from '../parseStoredJson.js';
 
 function assertValidItem({ items }, recordId, item) {
-  if (!items.isValidItem(recordId, item) || !hasSafePaths(item)) {
+  if (!items.isValidItem(recordId, item)) {
     throw new AppError(ErrorCode.FILE_MISSING, `${ITEM_BASE_NAME} holds no valid item`);
   }
 }

@@ -9,8 +9,6 @@ import { recoverInterruptedScan } from '../scans/scanRecord.js';
  */
 export const ITEM_BASE_NAME = 'item.json';
 
-const PATH_SEGMENT_PATTERN = /^[\w-][\w.-]*$/;
-
 export function formatFileName({ revision, uploadId, baseName }) {
   return `${revision}/${uploadId}/${baseName}`;
 }
@@ -50,16 +48,7 @@ export function listBaseNames(item) {
   return getScanFilePaths(item).map((path) => path.slice(getLocalPath(item, '').length));
 }
 
-/** False for a downloaded item whose paths would lead a restore out of the item's directory. */
-export function hasSafePaths(item) {
-  const isSafePath = (path) =>
-    typeof path === 'string' &&
-    path.startsWith(getLocalPath(item, '')) &&
-    path.split('/').every((segment) => PATH_SEGMENT_PATTERN.test(segment));
-  return PATH_SEGMENT_PATTERN.test(item.id) && getScanFilePaths(item).every(isSafePath);
-}
-
-/** Leaves out the fields that describe this phone's sync. */
+/** Omits the fields that describe this phone's sync. */
 function serializeItem(item) {
   const { userId, cloudKeys, syncState, ...content } = recoverInterruptedScan(item);
   return JSON.stringify(content);

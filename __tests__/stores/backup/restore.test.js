@@ -135,6 +135,7 @@ describe('restore', () => {
     ],
     ['corrupt JSON', () => cloud.objects.set(findItemKey(), Buffer.from('{'))],
     ['a newer formatVersion', () => changeStoredItem({ formatVersion: 2 })],
+    ['a malformed result', () => changeStoredItem({ mode: 'food', result: {} })],
     ['another id', () => changeStoredItem({ id: 'other-scan' })],
     [
       'a path outside its directory',
