@@ -8,6 +8,8 @@ export const SERVER_TIMEOUT_MS = 40_000;
 
 export const MAX_IMAGE_LONG_SIDE_PX = 2048;
 export const MAX_IMAGE_BYTES = 5 * 1024 * 1024;
+/** All images of one analysis. As base64 they stay below the 32 MB limit of a request. */
+export const MAX_ANALYSIS_BYTES = 20 * 1024 * 1024;
 export const JPEG_QUALITY = 0.8;
 
 export const MAX_DOCUMENT_PAGE_COUNT = 30;

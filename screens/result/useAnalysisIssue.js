@@ -15,6 +15,7 @@ const ISSUE_KEYS = {
   [ErrorCode.CANCELLED]: 'cancelled',
   [ErrorCode.STORAGE_FULL]: 'storageFull',
   [ErrorCode.FILE_MISSING]: 'fileMissing',
+  [ErrorCode.IMAGES_TOO_LARGE]: 'tooLarge',
 };
 
 const ISSUES = {
@@ -28,6 +29,7 @@ const ISSUES = {
   notRecognized: { icon: 'help-circle-outline', tone: 'warning', actionKeys: ['retake', 'retry'] },
   storageFull: { icon: 'server-outline', tone: 'error', actionKeys: ['retry'] },
   fileMissing: { icon: 'image-outline', tone: 'error', actionKeys: ['retake'] },
+  tooLarge: { icon: 'images-outline', tone: 'error', actionKeys: ['retake'] },
   failed: { icon: 'alert-circle-outline', tone: 'error', actionKeys: ['retry'] },
 };
 

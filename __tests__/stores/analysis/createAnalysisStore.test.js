@@ -1,3 +1,4 @@
+import { MAX_IMAGE_BYTES } from '../../../functions/shared/limits';
 import { AppError } from '../../../utils/AppError';
 import { restartStores, startStores } from '../../support/startStores';
 import { advanceTimers, createDraft, getUsedCount, startHeldAnalysis } from './analysisTestApp';
@@ -45,6 +46,18 @@ test('reports only the errorCode of a failure', async () => {
   await app.stores.analysis.startAnalysis(scanId);
 
   expect(app.services.crashReporter.reportErrorCode.mock.calls).toEqual([['MODEL_UNAVAILABLE']]);
+});
+
+test('refuses five pages of 5 MB without sending them', async () => {
+  await app.stores.scans.updateScan(scanId, ({ imageUris }) => ({
+    imageUris: Array(5).fill(imageUris[0]),
+  }));
+  await app.services.files.writeFile(getScan().imageUris[0], new Uint8Array(MAX_IMAGE_BYTES));
+
+  await app.stores.analysis.startAnalysis(scanId);
+
+  expect(getScan()).toMatchObject({ status: 'failed', errorCode: 'IMAGES_TOO_LARGE' });
+  expect(app.services.backend.analyze).not.toHaveBeenCalled();
 });
 
 test('fails with TIMEOUT after 45 s and refunds', async () => {
