@@ -103,6 +103,7 @@ export function createScanDeletion({
     purgeDeletedScans,
     resumeDeletions,
     cancelPurges,
+    isPurgePending: (scanId) => deletedScansById.has(scanId),
     /** `handler(scan)` is awaited before each purge; `scan` may hold only `id` and `createdAt`. */
     addPurgeHandler: (handler) => purgeHandlers.push(handler),
   };

@@ -77,13 +77,15 @@ export function createScanStore({ services }) {
 
   /**
    * Saves a record from an archive or a backup, whose files are already in place. An existing scan
-   * is replaced only if `shouldReplace(existingScan)`. Call `purgeDeletedScans` before the files.
+   * is replaced only if `shouldReplace(existingScan)`. A deleted scan comes back only after its
+   * purge, so call `purgeDeletedScans` before writing the files.
    */
   async function importScan(record, shouldReplace) {
     await loader.waitUntilLoaded();
     return enqueueWrite(() => {
       const existingScan = list.getScan(record.id);
-      if (existingScan && !shouldReplace(existingScan)) {
+      const keepsExistingScan = existingScan && !shouldReplace(existingScan);
+      if (keepsExistingScan || deletion.isPurgePending(record.id)) {
         return null;
       }
       // `createdAt` is part of the storage key, so it never changes.

@@ -129,6 +129,17 @@ describe('deleteScans', () => {
   });
 });
 
+describe('importScan', () => {
+  test('does not add a scan whose purge is pending', async () => {
+    const { stores, scan } = await startWithScan();
+    await stores.scans.deleteScans([scan.id]);
+
+    await stores.scans.importScan(scan, () => true);
+
+    expect(stores.scans.getState().scans).toEqual([]);
+  });
+});
+
 describe('loading', () => {
   test('reads only the newest scans before the first screen', async () => {
     const services = createFakeServices();
