@@ -16,11 +16,8 @@ function useLoadedStores(services) {
   const [isLoaded, setIsLoaded] = useState(false);
 
   useEffect(() => {
-    stores
-      .load()
-      .catch(services.crashReporter.reportError)
-      .then(() => setIsLoaded(true));
-  }, [services, stores]);
+    stores.load().then(() => setIsLoaded(true));
+  }, [stores]);
 
   useEffect(() => {
     if (!isLoaded) {

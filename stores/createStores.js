@@ -4,6 +4,7 @@ import { createAnalysisStore } from './analysis/createAnalysisStore.js';
 import { createArchiveStore } from './archive/createArchiveStore.js';
 import { createBackupStore } from './backup/createBackupStore.js';
 import { createBarcodeCollection } from './barcodes/createBarcodeCollection.js';
+import { createLifecycle } from './createLifecycle.js';
 import { createDeletionStore } from './deletion/createDeletionStore.js';
 import { createDocumentStore } from './documents/createDocumentStore.js';
 import { createPaletteStore } from './palettes/createPaletteStore.js';
@@ -12,11 +13,7 @@ import { createScanStore } from './scans/createScanStore.js';
 import { createSettingsStore } from './settings/createSettingsStore.js';
 import { createTextExtraction } from './textExtraction/createTextExtraction.js';
 
-/**
- * A store may have four lifecycle methods: `load` reads what the first screen needs and never waits
- * for the network, `start` and `stop` bracket its background work, and `reset` empties it for a
- * data deletion while it stays usable.
- */
+/** Creates every store. createLifecycle describes `load`, `start` and `stop`. */
 export function createStores(services) {
   const queryClient = new QueryClient({
     defaultOptions: { queries: { networkMode: 'always' }, mutations: { networkMode: 'always' } },
@@ -32,19 +29,21 @@ export function createStores(services) {
   const archive = createArchiveStore(core);
   const purchases = createPurchaseStore(core);
   const backup = createBackupStore(core);
-  // Producers come first, so that nothing writes to a store that has already been reset.
+  // The order of `reset`. Stores that add scans come before `scans`, so that none is added back.
+  // `analysis` comes after it, so that its queue finds no next draft when a request is aborted.
   const dataStores = {
     backup,
     archive,
-    analysis,
     documents,
     purchases,
     scans,
+    analysis,
     palettes,
     account,
     settings,
   };
 
+  /** Empties each store for a data deletion, and leaves it usable. */
   async function resetStores() {
     for (const store of Object.values(dataStores)) {
       await store.reset?.();
@@ -53,17 +52,10 @@ export function createStores(services) {
 
   const deletion = createDeletionStore({ ...core, backup, resetStores });
   const allStores = [...Object.values(dataStores), deletion, createTextExtraction(core)];
-
-  async function startStore(store) {
-    try {
-      await store.start?.();
-    } catch (error) {
-      services.crashReporter.reportError(error);
-    }
-  }
+  const lifecycle = createLifecycle(allStores, services.crashReporter);
 
   function stop() {
-    allStores.forEach((store) => store.stop?.());
+    lifecycle.stop();
     queryClient.clear();
   }
 
@@ -72,8 +64,8 @@ export function createStores(services) {
     barcodeCollection: createBarcodeCollection(core),
     deletion,
     queryClient,
-    load: () => Promise.all(allStores.map((store) => store.load?.())),
-    start: () => Promise.all(allStores.map(startStore)),
+    load: lifecycle.load,
+    start: lifecycle.start,
     stop,
   };
 }

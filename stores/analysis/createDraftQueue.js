@@ -4,7 +4,7 @@ import { createRetryTimer } from '../createRetryTimer.js';
 import { subscribeToRetryEvents } from '../subscribeToRetryEvents.js';
 
 /** `isCapturing` marks a multi-page capture that the user has not submitted. */
-export function isQueuedDraft(scan) {
+function isQueuedDraft(scan) {
   return scan.status === ScanStatus.DRAFT && MODES[scan.mode].isAi && !scan.isCapturing;
 }
 

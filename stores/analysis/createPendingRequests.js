@@ -1,4 +1,3 @@
-import { ErrorCode } from '../../functions/shared/errorCodes.js';
 import { AppError } from '../../utils/AppError.js';
 import { createSerialQueue } from '../../utils/createSerialQueue.js';
 import { readStoredRecords } from '../readStoredRecords.js';
@@ -19,7 +18,9 @@ export function createPendingRequests({ services, scans, account }) {
 
   async function load() {
     const requests = await readStoredRecords(keyValueStorage, KEY_PREFIX);
-    requests.filter(Boolean).forEach((request) => requestsById.set(request.requestId, request));
+    requests
+      .filter(({ requestId }) => !requestsById.has(requestId))
+      .forEach((request) => requestsById.set(request.requestId, request));
   }
 
   async function beginRequest({ requestId, uid, scanId }) {
@@ -37,12 +38,21 @@ export function createPendingRequests({ services, scans, account }) {
     }
   }
 
-  function needsCancel({ requestId, scanId, createdAt, isResultSaved }) {
-    const isSaved = isResultSaved || scans.getScan(scanId)?.savedRequestId === requestId;
-    return !isSaved && clock.now() - createdAt < REQUEST_LIFETIME_MS;
+  /** A request of an earlier launch has no `isResultSaved`; only its scan tells the outcome. */
+  async function hasSavedResult({ requestId, scanId, isResultSaved }) {
+    if (isResultSaved !== undefined) {
+      return isResultSaved;
+    }
+    await scans.waitUntilLoaded();
+    return scans.getScan(scanId)?.savedRequestId === requestId;
   }
 
-  /** Resolves to whether the server is done with the request. */
+  async function needsCancel(request) {
+    const isExpired = clock.now() - request.createdAt >= REQUEST_LIFETIME_MS;
+    return !isExpired && !(await hasSavedResult(request));
+  }
+
+  /** Resolves to whether the server acknowledged the cancel. */
   async function sendCancel({ requestId, uid }) {
     try {
       const reply = await backend.cancelAnalysis(
@@ -55,19 +65,18 @@ export function createPendingRequests({ services, scans, account }) {
       if (!(error instanceof AppError)) {
         throw error;
       }
-      return error.code === ErrorCode.ACCOUNT_DELETED;
+      return false;
     }
   }
 
   /** Cancels each ended request without a saved result. One that fails waits for the next call. */
   function settleRequests() {
     return enqueueSettlement(async () => {
-      await scans.waitUntilLoaded();
       for (const request of requestsById.values()) {
         if (inFlightIds.has(request.requestId)) {
           continue;
         }
-        if (!needsCancel(request) || (await sendCancel(request))) {
+        if (!(await needsCancel(request)) || (await sendCancel(request))) {
           await keyValueStorage.removeItem(KEY_PREFIX + request.requestId);
           requestsById.delete(request.requestId);
         }

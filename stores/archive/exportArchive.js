@@ -16,7 +16,7 @@ export async function exportArchive(
   { fileName, onProgress, signal },
 ) {
   const { files } = services;
-  await scans.waitUntilLoaded();
+  await Promise.all([scans.waitUntilLoaded(), palettes.ensureLoaded()]);
   const allScans = scans.getState().scans;
   const allPalettes = palettes.getState().palettes;
   const missingFilePaths = [];

@@ -37,7 +37,7 @@ export function createSyncEntries({ clock, keyValueStorage }) {
 
   async function readEntries() {
     const entries = await readStoredRecords(keyValueStorage, KEY_PREFIX);
-    entries.filter(Boolean).forEach((entry) => entriesById.set(entry.recordId, entry));
+    entries.forEach((entry) => entriesById.set(entry.recordId, entry));
   }
 
   function load() {

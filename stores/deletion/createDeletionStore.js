@@ -4,13 +4,13 @@ import { ErrorCode } from '../../functions/shared/errorCodes.js';
 import { AppError } from '../../utils/AppError.js';
 import { createSerialQueue } from '../../utils/createSerialQueue.js';
 import { rejectAfterTimeout } from '../../utils/rejectAfterTimeout.js';
+import { SCANS_DIRECTORY } from '../../utils/scans/scanFilePaths.js';
 import { createRetryTimer } from '../createRetryTimer.js';
 import { createStoredValue } from '../createStoredValue.js';
 import { reportUnexpectedError } from '../reportUnexpectedError.js';
 import { subscribeToRetryEvents } from '../subscribeToRetryEvents.js';
 
 const STORAGE_KEY = 'deletionRequest';
-const SCANS_DIRECTORY_PATH = 'scans';
 const CLOUD_REMOVAL_TIMEOUT_MS = 15_000;
 
 export const DeletionState = Object.freeze({
@@ -69,7 +69,7 @@ export function createDeletionStore({ services, account, backup, resetStores }) 
     await backend.signOutUser(uid);
     const keys = await keyValueStorage.getAllKeys();
     await keyValueStorage.multiRemove(keys.filter((key) => key !== STORAGE_KEY));
-    await files.removePath(SCANS_DIRECTORY_PATH);
+    await files.removePath(SCANS_DIRECTORY);
     await files.clearCache();
     account.refreshAccount();
   }

@@ -32,7 +32,7 @@ export function createPaletteStore({ services }) {
 
   function setPalettes(palettes) {
     palettes.sort((first, second) => second.createdAt - first.createdAt);
-    store.setState({ palettes, isLoaded: true });
+    store.setState({ palettes });
   }
 
   async function commitPalette(fields) {
@@ -42,12 +42,15 @@ export function createPaletteStore({ services }) {
     return palette;
   }
 
-  function start() {
-    return enqueueWrite(async () => {
+  async function loadPalettes() {
+    if (!store.getState().isLoaded) {
       const records = await readStoredRecords(keyValueStorage, KEY_PREFIX);
       setPalettes(records.filter(isPaletteRecord));
-    });
+      store.setState({ isLoaded: true });
+    }
   }
+
+  const ensureLoaded = () => enqueueWrite(loadPalettes);
 
   function createPalette(name, colors = []) {
     const createdAt = clock.now();
@@ -69,7 +72,8 @@ export function createPaletteStore({ services }) {
 
   /** Saves `record`; an existing palette is replaced only if `shouldReplace(existingPalette)`. */
   function importPalette(record, shouldReplace) {
-    return enqueueWrite(() => {
+    return enqueueWrite(async () => {
+      await loadPalettes();
       const existingPalette = getPalette(record.id);
       return existingPalette && !shouldReplace(existingPalette) ? null : commitPalette(record);
     });
@@ -89,7 +93,8 @@ export function createPaletteStore({ services }) {
 
   return {
     ...store,
-    start,
+    start: ensureLoaded,
+    ensureLoaded,
     reset,
     getPalette,
     createPalette,

@@ -8,6 +8,7 @@ const BATCH_SCAN_COUNT = 900;
 export function createScanLoader({ list, repository, deletion, enqueueWrite }) {
   let remainingKeys = [];
   let deletedKeys = [];
+  let hasListedKeys = false;
 
   function loadBatch(scanCount) {
     return enqueueWrite(async () => {
@@ -23,10 +24,14 @@ export function createScanLoader({ list, repository, deletion, enqueueWrite }) {
 
   async function loadRecentScans() {
     ({ liveKeys: remainingKeys, deletedKeys } = await repository.listRecordKeys());
+    hasListedKeys = true;
     await loadBatch(RECENT_SCAN_COUNT);
   }
 
   async function loadRemainingScans() {
+    if (!hasListedKeys) {
+      await loadRecentScans();
+    }
     while (remainingKeys.length > 0) {
       await loadBatch(BATCH_SCAN_COUNT);
     }

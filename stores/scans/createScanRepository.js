@@ -1,7 +1,7 @@
 import { ErrorCode } from '../../functions/shared/errorCodes.js';
 import { AppError } from '../../utils/AppError.js';
 import { isScanRecord } from '../../utils/scans/scanRecord.js';
-import { parseStoredJson } from '../parseStoredJson.js';
+import { readStoredValues } from '../readStoredRecords.js';
 
 const RECORD_KEY_PREFIX = 'scan:';
 const DELETION_KEY_PREFIX = 'deleted:';
@@ -36,8 +36,8 @@ export function createScanRepository(keyValueStorage) {
 
   /** Returns the readable records of `keys`; an unreadable one stays in storage. */
   async function readRecords(keys) {
-    const entries = keys.length > 0 ? await keyValueStorage.multiGet(keys) : [];
-    return entries.map(([, json]) => parseStoredJson(json)).filter(isScanRecord);
+    const values = await readStoredValues(keyValueStorage, keys);
+    return values.filter(isScanRecord);
   }
 
   /** An interrupted purge may have removed the record, which leaves what its key says. */

@@ -178,6 +178,24 @@ test('keeps nothing from an analysis that was in flight', async () => {
   expect([...keyValueStorage.entries.keys()].sort()).toEqual(['account', 'deletionRequest']);
 });
 
+test('sends no further draft of the queue', async () => {
+  const services = createFakeServices();
+  await seedScan(services, { status: 'draft' });
+  await seedScan(services, { status: 'draft' });
+  services.backend.server.runModel.mockReturnValue(new Promise(() => {}));
+  services.connectivity.setOnline(false);
+  const { stores } = await startStores(services);
+  services.connectivity.setOnline(true);
+  await runPendingWork();
+  // Stands for a PDF that is being written, which the deletion waits for.
+  jest.spyOn(stores.documents, 'reset').mockImplementation(runPendingWork);
+
+  await stores.deletion.requestDeletion();
+  await runPendingWork();
+
+  expect(services.backend.analyze).toHaveBeenCalledTimes(1);
+});
+
 test('reads done at a later launch', async () => {
   const app = await startApp();
   await app.stores.deletion.requestDeletion();
