@@ -6,6 +6,7 @@ import {
   getPremiumUntil,
   getPurchaseReference,
   isActive,
+  isWithdrawn,
   listOtherPurchases,
   mergeReceipt,
 } from './purchaseRecord.js';
@@ -39,6 +40,12 @@ async function isOwnedByOtherAccount(transaction, { uid, user, purchase, receipt
   return buyers.docs.some(isExistingAccount);
 }
 
+/** A past `premiumUntil` makes the app submit the store's receipt again, until it is renewed. */
+function getLapsedPremiumUntil(user, purchase, now) {
+  const canRenew = user.premiumUntil !== null && !isWithdrawn(purchase);
+  return canRenew ? Math.min(user.premiumUntil, now) : null;
+}
+
 /**
  * Binds a VerifiedReceipt to the caller and derives `premiumUntil` from all of the caller's
  * purchases. Expired and revoked receipts are recorded too, since they can end Premium.
@@ -60,7 +67,8 @@ export async function recordPurchase(call, store, receipt) {
 
     mergedPurchase = mergeReceipt(purchase, { store, receipt, userId: uid, now });
     transaction.set(reference, mergedPurchase);
-    return { premiumUntil: getPremiumUntil([...otherPurchases, mergedPurchase], now) };
+    const premiumUntil = getPremiumUntil([...otherPurchases, mergedPurchase], now);
+    return { premiumUntil: premiumUntil ?? getLapsedPremiumUntil(user, mergedPurchase, now) };
   });
 
   return { purchase: { id: reference.id, ...mergedPurchase }, account };

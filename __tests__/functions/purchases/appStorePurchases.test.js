@@ -163,6 +163,15 @@ describe('receipt order', () => {
     expect(await getPremiumUntil()).toBe(periodEnd + DAY_MS);
   });
 
+  test('an expired receipt keeps the past premiumUntil, by which the app awaits a renewal', async () => {
+    await submitNewReceipt();
+    harness.clock.advance(31 * DAY_MS);
+
+    await Promise.allSettled([submitNewReceipt()]);
+
+    expect(await getPremiumUntil()).toBe(periodEnd);
+  });
+
   test('a receipt of an earlier period does not lower premiumUntil', async () => {
     await submitNewReceipt();
 
