@@ -16,6 +16,8 @@ const VIEW_BOX_UNITS_PER_EM = 1000;
 const UNSUPPORTED_ELEMENT = /<(?!\/|(svg|g|path|rect)[ >])/;
 const UNUSED_ATTRIBUTES = / (data-[\w-]+|style|role|focusable|aria-hidden)="[^"]*"/g;
 
+const MATH_DELIMITERS = /^(\$+|\\[[(])|(\$+|\\[\])])$/g;
+
 const adaptor = liteAdaptor();
 RegisterHTMLHandler(adaptor);
 const mathDocument = mathjax.document('', {
@@ -42,7 +44,7 @@ export async function renderLatex(latex) {
   if (!isSafeLatex(latex)) {
     return null;
   }
-  const element = await convertToSvgElement(latex.replace(/^\$+|\$+$/g, ''));
+  const element = await convertToSvgElement(latex.replace(MATH_DELIMITERS, ''));
   const viewBox = element && adaptor.getAttribute(element, 'viewBox');
   if (!viewBox) {
     return null;

@@ -18,7 +18,7 @@ export function createVehicleResult({ answer, vinDecode, lang }) {
   const facts = vinDecode?.facts ?? EMPTY_VIN_FACTS;
   const make = facts.make ?? details.make;
   const model = facts.model ?? details.model;
-  const specs = details.specs.filter(({ topic }) => !facts[topic]);
+  const specs = details.specs.filter(({ topic, value }) => value !== '' && !facts[topic]);
 
   return createResult({
     label: [make, model, facts.trim].filter(Boolean).join(' ') || vinDecode.vin,

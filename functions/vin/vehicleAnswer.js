@@ -5,7 +5,7 @@ import {
   nameSchema,
   optionalNameSchema,
   optionalParagraphSchema,
-  paragraphSchema,
+  textListSchema,
 } from '../analysis/answerSchemas.js';
 import { EMPTY_VIN_FACTS } from './createVinFacts.js';
 
@@ -21,7 +21,7 @@ export const VEHICLE_INSTRUCTIONS = [
 const specSchema = z.object({
   topic: z.enum([...Object.keys(EMPTY_VIN_FACTS), 'other']),
   key: nameSchema,
-  value: nameSchema,
+  value: optionalNameSchema,
 });
 
 export const vehicleAnswerSchema = createAnswerSchema({
@@ -30,6 +30,6 @@ export const vehicleAnswerSchema = createAnswerSchema({
   yearRange: optionalNameSchema,
   summary: optionalParagraphSchema,
   specs: createListSchema(specSchema),
-  history: createListSchema(paragraphSchema),
-  parts: createListSchema(nameSchema),
+  history: textListSchema,
+  parts: textListSchema,
 });

@@ -5,6 +5,7 @@ import {
   nameSchema,
   optionalNameSchema,
   paragraphSchema,
+  textListSchema,
 } from '../answerSchemas.js';
 import { createResult } from '../createResult.js';
 
@@ -14,6 +15,8 @@ const countSchema = z
   .max(100_000)
   .nullable()
   .transform((count) => Math.round(count) || null);
+
+const ingredientSchema = z.object({ amount: optionalNameSchema, name: nameSchema });
 
 export const foodMode = {
   maxImageCount: 1,
@@ -28,10 +31,8 @@ export const foodMode = {
     summary: paragraphSchema,
     totalMinutes: countSchema,
     servings: countSchema,
-    ingredients: createListSchema(z.object({ amount: optionalNameSchema, name: nameSchema })).min(
-      1,
-    ),
-    steps: createListSchema(paragraphSchema).min(1),
+    ingredients: createListSchema(ingredientSchema).min(1),
+    steps: textListSchema.min(1),
   }),
   createOutcome(answer, { data }) {
     const { totalMinutes, servings, ingredients, steps } = answer;

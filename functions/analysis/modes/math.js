@@ -8,7 +8,23 @@ import {
 } from '../answerSchemas.js';
 import { createResult } from '../createResult.js';
 
-const formulaSchema = z.object({ text: paragraphSchema, latex: optionalParagraphSchema });
+const ESCAPE_LETTERS = { '\b': 'b', '\f': 'f', '\n': 'n', '\r': 'r', '\t': 't' };
+const MISREAD_COMMAND = /[\b\f\r\t](?=[a-z])|\n(?=eq?\b)/g;
+
+/** A model that does not double its backslashes sends `\frac` as a form feed and `rac`. */
+function restoreBackslashes(latex) {
+  return latex.replace(MISREAD_COMMAND, (character) => `\\${ESCAPE_LETTERS[character]}`);
+}
+
+const latexSchema = z.string().overwrite(restoreBackslashes).pipe(optionalParagraphSchema);
+const formulaSchema = z.object({ text: paragraphSchema, latex: latexSchema });
+const stepSchema = z.object({
+  explanation: paragraphSchema,
+  formula: formulaSchema
+    .extend({ text: optionalParagraphSchema })
+    .nullable()
+    .overwrite((formula) => (formula?.text ? formula : null)),
+});
 
 export const mathMode = {
   maxImageCount: 1,
@@ -27,9 +43,7 @@ export const mathMode = {
     problem: formulaSchema,
     summary: nameSchema,
     concept: paragraphSchema,
-    steps: createListSchema(
-      z.object({ explanation: paragraphSchema, formula: formulaSchema.nullable() }),
-    ).min(1),
+    steps: createListSchema(stepSchema).min(1),
     answer: formulaSchema,
   }),
   async createOutcome(answer, { data }) {

@@ -1,8 +1,8 @@
 import {
   createAnswerSchema,
-  createListSchema,
   nameSchema,
   paragraphSchema,
+  textListSchema,
 } from '../answerSchemas.js';
 import { createResult } from '../createResult.js';
 
@@ -21,8 +21,8 @@ export const natureMode = {
     summary: paragraphSchema,
     scientificName: nameSchema,
     category: nameSchema,
-    facts: createListSchema(paragraphSchema),
-    lookAlikes: createListSchema(paragraphSchema),
+    facts: textListSchema,
+    lookAlikes: textListSchema,
   }),
   createOutcome(answer, { data }) {
     const { scientificName, category, facts, lookAlikes } = answer;

@@ -6,6 +6,10 @@ import {
 } from '../answerSchemas.js';
 import { createResult } from '../createResult.js';
 
+/** What models write in place of an empty brand, in the app's languages. */
+const UNKNOWN_BRAND =
+  /^(unknown|unbranded|generic|none|n\/a|desconocid[ao]|genéric[ao]|sin marca)$/i;
+
 function createSearchQuery({ label, brand }) {
   return label.toLowerCase().includes(brand.toLowerCase()) ? label : `${brand} ${label}`;
 }
@@ -20,7 +24,7 @@ export const productMode = {
   ],
   schema: createAnswerSchema({
     label: nameSchema,
-    brand: optionalNameSchema,
+    brand: optionalNameSchema.overwrite((brand) => brand.replace(UNKNOWN_BRAND, '')),
     summary: paragraphSchema,
   }),
   createOutcome(answer, { data }) {
