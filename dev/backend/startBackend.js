@@ -28,7 +28,7 @@ export async function startBackend({
   }
 
   try {
-    const accountServers = await startAccountServers({ host, ports, dataDirectory });
+    const accountServers = await startAccountServers({ ports, dataDirectory });
     const fakeModel = createFakeModel();
     servers.push(accountServers, fakeModel);
 

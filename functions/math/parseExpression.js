@@ -3,6 +3,8 @@ import { parse } from 'mathjs/number';
 const MAX_NODE_COUNT = 200;
 /** mathjs reads a literal as a double, which holds 15 digits exactly. */
 const INEXACT_LITERAL = /[\d.]{16,}/;
+/** Readers disagree on `6/2(1 + 2)` and `1/2x`, on the extent of `√2x`, and on `1 (1/4)`. */
+const AMBIGUOUS_NOTATION = /[/÷]\s*[\d.]+\s*[a-zπ√(]|√\s*[\d.]+[a-zπ]|\d \(\d+\/\d+\)/i;
 const ALLOWED_CHARACTERS = /^[a-zA-Z0-9+\-*/^(). ]+$/;
 const ALLOWED_OPERATORS = [
   'add',
@@ -65,17 +67,25 @@ function parseSyntax(source) {
   }
 }
 
-/** Returns the mathjs syntax tree of untrusted `text`, or null unless it is plain algebra. */
+/**
+ * Returns the mathjs syntax tree of untrusted `text`, or null unless it is plain algebra. The root
+ * has a `sourceText`, because a tree drops the trailing zeros that show a value's precision.
+ */
 export function parseExpression(text) {
   const source = normalizeNotation(text).trim();
-  if (!ALLOWED_CHARACTERS.test(source) || INEXACT_LITERAL.test(source)) {
+  if (
+    !ALLOWED_CHARACTERS.test(source) ||
+    INEXACT_LITERAL.test(source) ||
+    AMBIGUOUS_NOTATION.test(text)
+  ) {
     return null;
   }
   const tree = parseSyntax(source);
   if (!tree || tree.filter(() => true).length > MAX_NODE_COUNT) {
     return null;
   }
-  return tree.filter((node, path) => !isAllowedNode(node, path)).length === 0 ? tree : null;
+  const forbiddenNodes = tree.filter((node, path) => !isAllowedNode(node, path));
+  return forbiddenNodes.length === 0 ? Object.assign(tree, { sourceText: source }) : null;
 }
 
 export function getVariableNames(trees) {

@@ -1,4 +1,5 @@
 import { MAX_PROBLEM_CHARACTERS } from '../shared/limits.js';
+import { normalizeAnswer } from './normalizeAnswer.js';
 import { getVariableNames, parseExpression } from './parseExpression.js';
 
 const MAX_STATEMENT_COUNT = 12;
@@ -60,7 +61,7 @@ function groupSolutions(statements, variableNames) {
  * null if it has another form. The value of a calculation has the name `result`.
  */
 export function parseSolutions(text, { variableNames }) {
-  const statements = parseStatements(text);
+  const statements = parseStatements(normalizeAnswer(text, variableNames));
   if (!statements) {
     return null;
   }

@@ -6,6 +6,7 @@ import {
   UnsupportedValueError,
 } from './evaluateExpression.js';
 import { hasUnlistedRoot } from './hasUnlistedRoot.js';
+import { isSystemSolved } from './isSystemSolved.js';
 
 export const Verification = Object.freeze({
   CHECKED: 'checked',
@@ -13,17 +14,26 @@ export const Verification = Object.freeze({
   UNCHECKED: 'unchecked',
 });
 
+/** Such as -1.40, 8.38e7 or 8.38*10^7. */
+const DECIMAL_NUMBER = /^-?\d*\.(?<decimals>\d+)(?:(?:e|\*10\^)\(?(?<exponent>[+-]?\d+)\)?)?$/;
+
+function evaluateSolution(solution) {
+  return Object.fromEntries(
+    Object.entries(solution).map(([name, valueTree]) => [name, evaluateExpression(valueTree)]),
+  );
+}
+
 /** A calculation has one side, which is compared with the answer's `result`. */
 function getResidual([left, right], variables) {
   const expectedValue = right ? evaluateExpression(right, variables) : variables.result;
   return subtractTerms(evaluateExpression(left, variables), expectedValue);
 }
 
-/** Half a unit of the last digit of a decimal such as -1.41, and zero for any exact form. */
-function getRoundingError(valueTree) {
-  const literal = valueTree.fn === 'unaryMinus' ? valueTree.args[0] : valueTree;
-  const decimalCount = literal.isConstantNode ? new Decimal(literal.value).decimalPlaces() : 0;
-  return decimalCount === 0 ? new Decimal(0) : Decimal.pow(10, -decimalCount).dividedBy(2);
+/** One unit of the last digit of a decimal, which may be truncated; zero for any exact form. */
+function getRoundingError({ sourceText }) {
+  const { decimals, exponent = 0 } =
+    DECIMAL_NUMBER.exec(sourceText.replaceAll(' ', ''))?.groups ?? {};
+  return decimals ? Decimal.pow(10, exponent - decimals.length) : new Decimal(0);
 }
 
 /** How far the rounding of the solution's decimals can move the residual. */
@@ -39,39 +49,51 @@ function getRoundingAllowance(sides, { solution, variables, residual }) {
   return Decimal.sum(...shifts);
 }
 
+/** Maps the errors of evaluateExpression to a Verification. */
+function getErrorVerification(error) {
+  if (error instanceof DivisionByZeroError) {
+    return Verification.FAILED;
+  }
+  if (error instanceof UnsupportedValueError) {
+    return Verification.UNCHECKED;
+  }
+  throw error;
+}
+
 function verifyStatement(sides, solution) {
   try {
-    const variables = Object.fromEntries(
-      Object.entries(solution).map(([name, valueTree]) => [name, evaluateExpression(valueTree)]),
-    );
+    const variables = evaluateSolution(solution);
     const residual = getResidual(sides, variables);
     if (residual.isZero()) {
       return Verification.CHECKED;
     }
-    const isRounded = residual
-      .abs()
-      .lte(getRoundingAllowance(sides, { solution, variables, residual }));
-    return isRounded ? Verification.UNCHECKED : Verification.FAILED;
+    const allowance = getRoundingAllowance(sides, { solution, variables, residual });
+    return residual.abs().lt(allowance) ? Verification.UNCHECKED : Verification.FAILED;
   } catch (error) {
-    if (error instanceof DivisionByZeroError) {
-      return Verification.FAILED;
-    }
-    if (error instanceof UnsupportedValueError) {
-      return Verification.UNCHECKED;
-    }
-    throw error;
+    return getErrorVerification(error);
   }
 }
 
-function isMissingSolution({ statements, variableNames }, solutions) {
-  if (statements.length !== 1 || variableNames.length !== 1) {
-    return false;
+function hasEverySolution(problem, solutionValues) {
+  const { statements, variableNames } = problem;
+  if (variableNames.length === 0) {
+    return true;
+  }
+  if (statements.length > 1) {
+    return isSystemSolved(problem, solutionValues);
   }
   const [variableName] = variableNames;
-  const listedRoots = solutions.map((solution) =>
-    evaluateExpression(solution[variableName]).toNumber(),
-  );
-  return hasUnlistedRoot({ sides: statements[0], variableName, listedRoots });
+  const listedRoots = solutionValues.map((values) => values[variableName].toNumber());
+  return !hasUnlistedRoot({ sides: statements[0], variableName, listedRoots });
+}
+
+function verifyCompleteness(problem, solutions) {
+  try {
+    const isComplete = hasEverySolution(problem, solutions.map(evaluateSolution));
+    return isComplete ? Verification.CHECKED : Verification.UNCHECKED;
+  } catch (error) {
+    return getErrorVerification(error);
+  }
 }
 
 /**
@@ -85,8 +107,8 @@ export function verifySolutions(problem, solutions) {
   if (outcomes.includes(Verification.FAILED)) {
     return Verification.FAILED;
   }
-  if (outcomes.includes(Verification.UNCHECKED) || isMissingSolution(problem, solutions)) {
+  if (outcomes.includes(Verification.UNCHECKED)) {
     return Verification.UNCHECKED;
   }
-  return Verification.CHECKED;
+  return verifyCompleteness(problem, solutions);
 }

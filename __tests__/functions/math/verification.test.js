@@ -27,6 +27,17 @@ test.each([
   ['12 ÷ 4 × 3 =', '9'],
   ['-2^2', '-4'],
   ['2π', '2*pi'],
+  ['2*x + 3 = 11', '4'],
+  ['2*x = 8', '$x = 4$.'],
+  ['x^2 - 5*x + 6 = 0', 'x = 2, 3'],
+  ['x^2 - 5*x + 6 = 0', 'x = 2 o x = 3'],
+  ['x^2 - 5*x + 6 = 0', 'x1 = 2, x_2 = 3'],
+  ['x^2 = 2', 'x = ±sqrt(2)'],
+  ['x^2 - 2*x - 1 = 0', 'x = 1 +/- sqrt(2)'],
+  ['x^2 - 201*x + 10100 = 0', 'x = 100 or x = 101'],
+  ['(x - 2)^3 = 0', 'x = 2'],
+  ['x + y + z = 6; x - y = 1; z/3 = 1', 'x = 2, y = 1, z = 3'],
+  ['x = 1; x + y = 3; 2*x + 2*y = 6', 'x = 1, y = 2'],
 ])('confirms %j with the answer "%s"', (problem, answer) => {
   expect(getVerification(problem, answer)).toBe('checked');
 });
@@ -42,6 +53,10 @@ test.each([
   ['x = 0.0000000000001', 'x = 0'],
   ['1234567 * 7654321', '9449772114008'],
   ['2 + 3*4', '20'],
+  ['10/4', '2.4'],
+  ['2*x + 3 = 11', '5'],
+  ['2*x = -4', 'x = +-2'],
+  ['x^2 - 5*x + 6 = 0', 'x = 2 o x = 4'],
 ])('refutes %j with the answer "%s"', (problem, answer) => {
   expect(getVerification(problem, answer)).toBe('failed');
 });
@@ -49,6 +64,19 @@ test.each([
 test.each([
   ['a rounded root', 'x^2 = 2', 'x = 1.41 or x = -1.41'],
   ['a rounded quotient', '2/3', '0.667'],
+  ['a truncated quotient', '2/3', '0.666'],
+  ['a rounded value with trailing zeros', 'sqrt(99.99)', '10.00'],
+  ['a rounded value in scientific notation', '12345*6789', '8.38*10^7'],
+  ['a rounded value in E notation', '12345*6789', '8.38e7'],
+  ['a mixed number', '1/2 + 3/4', '1 (1/4)'],
+  ['an implicit product after a division', '6 ÷ 2(1 + 2)', '1'],
+  ['a radical of unclear extent', '√2x = 4', 'x = 8'],
+  ['a missing double root', 'x^3 - x^2 = 0', 'x = 1'],
+  ['a missing root beside a listed one', 'x^2 - 2001*x + 1001000 = 0', 'x = 1000'],
+  ['a missing root at the edge of the domain', '(x - 3)*sqrt(x - 1) = 0', 'x = 3'],
+  ['a missing solution of a system', 'x^2 + y^2 = 25; x - y = 1', 'x = 4, y = 3'],
+  ['a solution listed twice', 'x*y = 6; x + y = 5', 'x = 2, y = 3 or x = 2, y = 3'],
+  ['one solution of a dependent system', 'x + y = 3; 2*x + 2*y = 6', 'x = 1, y = 2'],
   ['a missing root', 'x^2 - 5*x + 6 = 0', 'x = 2'],
   ['a missing root at zero', 'x^2 = x', 'x = 1'],
   ['one value for an identity', '2*x = x + x', 'x = 1'],

@@ -113,7 +113,9 @@ function findSolution({ statements, variableNames: [variableName] }, options) {
 }
 
 /** Solves arithmetic and one linear or quadratic equation; null otherwise. `isWrong` adds 1. */
-export function solveProblem(text, { phrases, isWrong }) {
+export function solveProblem(typedText, { phrases, isWrong }) {
+  // parseProblem refuses `1/2x` as ambiguous, so a model restates it as `1/2*x`.
+  const text = typedText.replace(/([/÷]\s*[\d.]+)\s*(?=[a-z(])/gi, '$1*');
   const problem = parseProblem(text);
   const solution =
     problem?.statements.length === 1 && findSolution(problem, { phrases, offset: isWrong ? 1 : 0 });
