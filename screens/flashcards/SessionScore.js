@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
 import { ListRow } from '../../components/ListRow';
+import { ListSection } from '../../components/ListSection';
 import { SPACING } from '../../constants/tokens';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useDateFormats } from '../../hooks/useDateFormats';
-import { ListSection } from '../result/ai/ListSection';
 import { ScoreRing } from './ScoreRing';
 
 export function SessionScore({ session, nextDueAt }) {

@@ -2,6 +2,7 @@ import { getStringAsync } from 'expo-clipboard';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Badge, BadgeRow } from '../../components/Badge';
+import { Caption } from '../../components/Caption';
 import { Card } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
 import { Notice } from '../../components/Notice';
@@ -11,7 +12,6 @@ import { SPACING } from '../../constants/tokens';
 import { VIN_LENGTH, VinError } from '../../functions/shared/parseVin';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useToast } from '../../hooks/useToast';
-import { Caption } from '../result/ai/Caption';
 
 /** Keeps all 17 characters visible on a 390-point screen. */
 const MAX_VIN_FONT_SCALE = 1.5;

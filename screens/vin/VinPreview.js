@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { Caption } from '../result/ai/Caption';
-import { ListSection } from '../result/ai/ListSection';
-import { ValueRow } from '../result/ai/ValueRow';
+import { Caption } from '../../components/Caption';
+import { ListSection } from '../../components/ListSection';
+import { ValueRow } from '../../components/ValueRow';
 
 /** What `validVin` tells without the server. */
 export function VinPreview({ validVin }) {

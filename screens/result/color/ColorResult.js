@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
+import { Footnote } from '../../../components/Footnote';
 import { Section } from '../../../components/Section';
-import { Footnote } from '../ai/Footnote';
 import { ResultPhoto } from '../ResultPhoto';
 import { ResultTitle } from '../ResultTitle';
 import { ColorCard } from './ColorCard';

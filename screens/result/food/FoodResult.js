@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../../../components/Badge';
+import { Caption } from '../../../components/Caption';
+import { ListSection } from '../../../components/ListSection';
 import { useStores } from '../../../contexts/StoresContext';
 import { formatDuration, toggleIngredient } from '../../../utils/results/food';
-import { Caption } from '../ai/Caption';
 import { ConfidenceBadge } from '../ai/ConfidenceBadge';
-import { ListSection } from '../ai/ListSection';
 import { ResultHeading } from '../ai/ResultHeading';
-import { ResultPhoto } from '../ResultPhoto';
 import { StepRow } from '../ai/StepRow';
+import { ResultPhoto } from '../ResultPhoto';
 import { IngredientRow } from './IngredientRow';
 
 export function FoodResult({ scan }) {

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
+import { Caption } from '../../../components/Caption';
+import { ListSection } from '../../../components/ListSection';
 import { Notice } from '../../../components/Notice';
 import { useStores } from '../../../contexts/StoresContext';
 import { MAX_PROBLEM_CHARACTERS } from '../../../functions/shared/limits';
 import { useDialogs } from '../../../hooks/useDialogs';
-import { Caption } from '../ai/Caption';
-import { ListSection } from '../ai/ListSection';
 import { ResultHeading } from '../ai/ResultHeading';
 import { SourcePhotos } from '../ai/SourcePhotos';
 import { StepRow } from '../ai/StepRow';

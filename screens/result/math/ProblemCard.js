@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../../components/Badge';
+import { Caption } from '../../../components/Caption';
 import { Card } from '../../../components/Card';
 import { TextButton } from '../../../components/TextButton';
 import { RADII, SPACING } from '../../../constants/tokens';
 import { useTheme } from '../../../contexts/ThemeContext';
-import { Caption } from '../ai/Caption';
 import { Formula } from './Formula';
 
 const PROBLEM_FONT_SIZE = 26;

@@ -3,13 +3,13 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Badge } from '../../../components/Badge';
 import { Icon } from '../../../components/Icon';
+import { ListSection } from '../../../components/ListSection';
 import { Notice } from '../../../components/Notice';
 import { SPACING } from '../../../constants/tokens';
 import { ConfidenceBadge } from '../ai/ConfidenceBadge';
-import { ListSection } from '../ai/ListSection';
 import { ResultHeading } from '../ai/ResultHeading';
-import { ResultPhoto } from '../ResultPhoto';
 import { TextRow } from '../ai/TextRow';
+import { ResultPhoto } from '../ResultPhoto';
 
 export function NatureResult({ scan }) {
   const { t } = useTranslation();

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { Caption } from '../../../components/Caption';
 import { Card } from '../../../components/Card';
 import { Notice } from '../../../components/Notice';
 import { Section } from '../../../components/Section';
@@ -12,7 +13,6 @@ import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
 import { getErrorMessage } from '../../../utils/getErrorMessage';
 import { isTranslationStale } from '../../../utils/results/ocr';
 import { joinDetails } from '../../../utils/text/joinText';
-import { Caption } from '../ai/Caption';
 import { ResultHeading } from '../ai/ResultHeading';
 import { SourcePhotos } from '../ai/SourcePhotos';
 import { TextActions } from './TextActions';

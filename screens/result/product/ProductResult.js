@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { useOpenAppUrl } from '../../../components/links/useOpenLink';
+import { ListSection } from '../../../components/ListSection';
+import { ValueRow } from '../../../components/ValueRow';
 import { createAmazonSearchUrl } from '../../../utils/links/createAmazonSearchUrl';
 import { getProductSearchQuery } from '../../../utils/results/product';
 import { ConfidenceBadge } from '../ai/ConfidenceBadge';
-import { ListSection } from '../ai/ListSection';
 import { ResultHeading } from '../ai/ResultHeading';
 import { ResultPhoto } from '../ResultPhoto';
-import { ValueRow } from '../ai/ValueRow';
 
 const PHOTO_HEIGHT = 260;
 

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../../components/ListRow';
+import { ListSection } from '../../../components/ListSection';
 import { TextButton } from '../../../components/TextButton';
 import { useShare } from '../../../hooks/useShare';
 import { createAnkiText } from '../../../utils/flashcards/createAnkiText';
 import { useEditCard } from '../../flashcards/useEditCard';
-import { ListSection } from '../ai/ListSection';
 
 export function FlashcardList({ scan }) {
   const { t } = useTranslation();

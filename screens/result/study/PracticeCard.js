@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
+import { Caption } from '../../../components/Caption';
 import { Card } from '../../../components/Card';
 import { IconTile } from '../../../components/IconTile';
 import { SPACING } from '../../../constants/tokens';
 import { useServices } from '../../../contexts/ServicesContext';
 import { useDateFormats } from '../../../hooks/useDateFormats';
 import { countDueCards, getNextDueAt } from '../../../utils/flashcards/schedule';
-import { Caption } from '../ai/Caption';
 
 export function PracticeCard({ scan }) {
   const { t } = useTranslation();

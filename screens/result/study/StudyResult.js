@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { Caption } from '../../../components/Caption';
 import { Card } from '../../../components/Card';
 import { Section } from '../../../components/Section';
 import { SPACING } from '../../../constants/tokens';
-import { Caption } from '../ai/Caption';
 import { ResultHeading } from '../ai/ResultHeading';
 import { SourcePhotos } from '../ai/SourcePhotos';
 import { FlashcardList } from './FlashcardList';

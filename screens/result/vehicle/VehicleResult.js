@@ -1,8 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../../../components/Badge';
-import { ListRow } from '../../../components/ListRow';
-import { Notice } from '../../../components/Notice';
+import { Caption } from '../../../components/Caption';
 import { useOpenAppUrl } from '../../../components/links/useOpenLink';
+import { ListRow } from '../../../components/ListRow';
+import { ListSection } from '../../../components/ListSection';
+import { Notice } from '../../../components/Notice';
+import { ValueRow } from '../../../components/ValueRow';
 import { createAmazonSearchUrl } from '../../../utils/links/createAmazonSearchUrl';
 import {
   createPartSearchQuery,
@@ -10,13 +13,10 @@ import {
   getSpecRows,
   getVinFactRows,
 } from '../../../utils/results/vehicle';
-import { Caption } from '../ai/Caption';
 import { ConfidenceBadge } from '../ai/ConfidenceBadge';
-import { ListSection } from '../ai/ListSection';
 import { ResultHeading } from '../ai/ResultHeading';
-import { ResultPhoto } from '../ResultPhoto';
 import { TextRow } from '../ai/TextRow';
-import { ValueRow } from '../ai/ValueRow';
+import { ResultPhoto } from '../ResultPhoto';
 import { VinEditor } from './VinEditor';
 
 function renderValueRow({ key, value }, index) {

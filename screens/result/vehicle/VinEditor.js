@@ -1,8 +1,8 @@
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
+import { Footnote } from '../../../components/Footnote';
 import { useStores } from '../../../contexts/StoresContext';
-import { Footnote } from '../ai/Footnote';
 import { useVinInput } from '../../vin/useVinInput';
 import { VinField } from '../../vin/VinField';
 import { VinPreview } from '../../vin/VinPreview';

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
-import { AppText } from '../../../components/AppText';
-import { SPACING } from '../../../constants/tokens';
+import { AppText } from './AppText';
+import { SPACING } from '../constants/tokens';
 
 export function Footnote({ text, isCentered }) {
   return (

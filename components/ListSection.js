@@ -1,6 +1,6 @@
 import { Children } from 'react';
-import { ListGroup } from '../../../components/ListGroup';
-import { Section } from '../../../components/Section';
+import { ListGroup } from './ListGroup';
+import { Section } from './Section';
 import { Footnote } from './Footnote';
 
 /** A titled ListGroup. It renders nothing without rows, since the model may leave a list empty. */

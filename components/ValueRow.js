@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../../components/AppText';
-import { SPACING } from '../../../constants/tokens';
+import { AppText } from './AppText';
+import { SPACING } from '../constants/tokens';
 
 /** A table row whose value matters more than its label. A long label pushes it down a line. */
 export function ValueRow({ label, value }) {
@@ -21,7 +21,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-
     columnGap: SPACING.screen,
     paddingHorizontal: SPACING.screen,
     paddingVertical: SPACING.md,

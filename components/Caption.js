@@ -1,4 +1,4 @@
-import { AppText } from '../../../components/AppText';
+import { AppText } from './AppText';
 
 /** A count or a source beside a title. */
 export function Caption({ text, color = 'secondaryText' }) {
