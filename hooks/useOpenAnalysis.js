@@ -1,13 +1,13 @@
-import { useRouter } from 'expo-router';
 import { useStores } from '../contexts/StoresContext';
+import { useOpenResult } from './useOpenResult';
 
 /** Returns `openAnalysis(scanId)`, which starts the analysis and replaces this screen with Result. */
 export function useOpenAnalysis() {
-  const router = useRouter();
+  const openResult = useOpenResult();
   const { analysis } = useStores();
 
   return function openAnalysis(scanId) {
     analysis.startAnalysis(scanId);
-    router.replace(`/result/${scanId}`);
+    openResult(scanId);
   };
 }

@@ -38,6 +38,36 @@ test('makes one scan from a double tap', async () => {
   expect(getScans(app)).toHaveLength(1);
 });
 
+/** Presses the shutter, and returns the function that lets the camera deliver the photo. */
+async function startSlowPhoto(services) {
+  let resolvePhoto;
+  services.camera.capturePhoto.mockReturnValueOnce(
+    new Promise((resolve) => (resolvePhoto = resolve)),
+  );
+  await userEvent.press(getButton('Take photo'));
+  return () => act(async () => resolvePhoto(createPhotoUri(services)));
+}
+
+test('stays on Home when the camera is closed before its photo arrives', async () => {
+  const { services } = await renderCamera();
+  const deliverPhoto = await startSlowPhoto(services);
+  await userEvent.press(getButton('Close'));
+
+  await deliverPhoto();
+  await advanceTimers();
+
+  expect(screen).toHavePathname('/');
+});
+
+test('holds the analysis back while a page is being taken', async () => {
+  const { services } = await renderCamera({ mode: 'study' });
+  await takePages(1);
+
+  await startSlowPhoto(services);
+
+  expect(getButton('Analyze 1 page')).toBeDisabled();
+});
+
 test('removes the temporary photo', async () => {
   const { services } = await renderCamera();
 

@@ -15,7 +15,7 @@ export function useBarcodeImport({ reanalyzedScan, isContinuous }) {
   const { showError } = useToast();
   const { decodeImage, decoderView } = useImageDecoder();
   const { chooseBarcode, showProblem } = useImportDialogs();
-  const { saveBarcode, openResult } = useBarcodeScan(reanalyzedScan);
+  const { saveBarcode, showScan } = useBarcodeScan(reanalyzedScan);
   const [savedImagePath, setSavedImagePath] = useState(reanalyzedScan?.imageUris[0]);
 
   /** Resolves to the image's codes. If there is none, the user has been told why. */
@@ -49,7 +49,7 @@ export function useBarcodeImport({ reanalyzedScan, isContinuous }) {
     }
     const barcode = await chooseBarcode(barcodes);
     if (barcode) {
-      openResult(await saveBarcode(barcode, uri));
+      showScan(await saveBarcode(barcode, uri));
     }
   }
 

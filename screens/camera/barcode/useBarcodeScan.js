@@ -1,7 +1,7 @@
-import { useNavigation, useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useStores } from '../../../contexts/StoresContext';
 import { useGoBack } from '../../../hooks/useGoBack';
+import { useOpenResult } from '../../../hooks/useOpenResult';
 import { useToast } from '../../../hooks/useToast';
 import { isSameBarcode } from '../../../utils/barcode/barcodeFormats';
 import { createBarcodeScanFields } from '../../../utils/barcode/createBarcodeScanFields';
@@ -11,8 +11,7 @@ export function useBarcodeScan(reanalyzedScan) {
   const { t } = useTranslation();
   const { scans } = useStores();
   const { showToast } = useToast();
-  const router = useRouter();
-  const navigation = useNavigation();
+  const openResult = useOpenResult();
   const goBack = useGoBack();
 
   /** A different code from the live camera makes the saved image obsolete. */
@@ -49,13 +48,13 @@ export function useBarcodeScan(reanalyzedScan) {
     return scans.createScan(createBarcodeScanFields(barcode), { sourceUris });
   }
 
-  function openResult(scan) {
+  function showScan(scan) {
     if (reanalyzedScan) {
       goBack();
-    } else if (navigation.isFocused()) {
-      router.replace(`/result/${scan.id}`);
+    } else {
+      openResult(scan.id);
     }
   }
 
-  return { saveBarcode, openResult };
+  return { saveBarcode, showScan };
 }

@@ -15,7 +15,7 @@ export function useLiveScan({ reanalyzedScan, isContinuous, isPaused }) {
   const { clock } = useServices();
   const { barcodeCollection } = useStores();
   const { showError } = useToast();
-  const { saveBarcode, openResult } = useBarcodeScan(reanalyzedScan);
+  const { saveBarcode, showScan } = useBarcodeScan(reanalyzedScan);
   const [trackPresence] = useState(createPresenceTracker);
   const [targetBarcode, setTargetBarcode] = useState(null);
   const [lastSave, setLastSave] = useState(null);
@@ -43,7 +43,7 @@ export function useLiveScan({ reanalyzedScan, isContinuous, isPaused }) {
   });
 
   const finishHold = useEffectEvent(() =>
-    lastSave.opensResult ? openResult(lastSave.scan) : setTargetBarcode(null),
+    lastSave.opensResult ? showScan(lastSave.scan) : setTargetBarcode(null),
   );
   useEffect(() => {
     const timer = lastSave && setTimeout(() => finishHold(), RETICLE_HOLD_MS);

@@ -1,11 +1,12 @@
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
-import { useNavigation, useRouter } from 'expo-router';
+import { useNavigation } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { ScanStatus } from '../../../constants/scans';
 import { useServices } from '../../../contexts/ServicesContext';
 import { useStores } from '../../../contexts/StoresContext';
 import { MAX_IMAGE_BYTES } from '../../../functions/shared/limits';
 import { useGoBack } from '../../../hooks/useGoBack';
+import { useOpenResult } from '../../../hooks/useOpenResult';
 import { useToast } from '../../../hooks/useToast';
 import { getColorName } from '../../../utils/color/getColorName';
 
@@ -18,7 +19,7 @@ export function useSaveColor(reanalyzedScan) {
   const { createId, files } = useServices();
   const { scans } = useStores();
   const { showToast } = useToast();
-  const router = useRouter();
+  const openResult = useOpenResult();
   const navigation = useNavigation();
   const goBack = useGoBack();
 
@@ -64,9 +65,7 @@ export function useSaveColor(reanalyzedScan) {
         status: ScanStatus.DONE,
         title,
       });
-      if (navigation.isFocused()) {
-        router.replace(`/result/${scanId}`);
-      }
+      openResult(scanId);
     }
     notificationAsync(NotificationFeedbackType.Success);
   };

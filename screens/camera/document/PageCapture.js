@@ -1,4 +1,5 @@
 import { useRouter } from 'expo-router';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
@@ -23,6 +24,7 @@ export function PageCapture({ editedScanId }) {
   const goBack = useGoBack();
   const confirmLeaveDocument = useConfirmLeaveDocument();
   const { scan, progress, addPages, resumeDraft, cancelImport } = usePageCapture(editedScanId);
+  const [isBusy, setIsBusy] = useState(false);
   const pages = getEditablePages(scan);
   const isFull = pages.length >= MAX_DOCUMENT_PAGE_COUNT;
   const isFromCrop = Boolean(scan) && scan.id === editedScanId;
@@ -53,6 +55,7 @@ export function PageCapture({ editedScanId }) {
     };
     return {
       isActive: true,
+      disabled: isBusy,
       text: t('document.shortPageCount', counts),
       label: t('document.withPageCount', counts),
       onPress: isFromCrop ? goBack : () => router.replace(`/crop/${scan.id}`),
@@ -73,6 +76,7 @@ export function PageCapture({ editedScanId }) {
       hintLeading={scan && <LastPageThumbnail pages={pages} />}
       onPhoto={addPages}
       onImport={addPages}
+      onBusyChange={setIsBusy}
       importLimit={MAX_DOCUMENT_PAGE_COUNT - pages.length}
       limitMessage={isFull && t('document.pageLimit', LIMIT)}
       confirmLeave={scan && !isFromCrop ? confirmLeave : undefined}
@@ -80,7 +84,12 @@ export function PageCapture({ editedScanId }) {
       trailing={action && <CameraButton {...action} />}
       fallbackActions={
         action ? (
-          <Button variant="outline" label={action.label} onPress={action.onPress} />
+          <Button
+            variant="outline"
+            label={action.label}
+            disabled={action.disabled}
+            onPress={action.onPress}
+          />
         ) : (
           resumeOffer
         )

@@ -14,11 +14,13 @@ export function PhotoCapture(controlProps) {
   const { maxPageCount } = MODES[mode];
   const { pageCount, analyzePhotos, addPages, analyzePages } = usePhotoScan(mode);
   const [isMultiPage, setIsMultiPage] = useState(false);
+  const [isBusy, setIsBusy] = useState(false);
   const handlePhotos = isMultiPage ? addPages : analyzePhotos;
 
   const nextButton = (
     <CameraButton
       isActive
+      disabled={isBusy}
       label={t('camera.analyzePages', { count: pageCount })}
       text={t('camera.next', { pageCount })}
       onPress={analyzePages}
@@ -41,6 +43,7 @@ export function PhotoCapture(controlProps) {
       guide={<FramingGuide />}
       onPhoto={handlePhotos}
       onImport={handlePhotos}
+      onBusyChange={setIsBusy}
       importLimit={maxPageCount - pageCount}
       limitMessage={pageCount >= maxPageCount && t('camera.pageLimit', { maxPageCount })}
       trailing={pageCount > 0 ? nextButton : multiPageSwitch}
