@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { Badge } from '../../components/Badge';
+import { IconTile } from '../../components/IconTile';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
@@ -36,7 +37,7 @@ export function DueFlashcards() {
         {dueDecks.slice(0, MAX_DECK_COUNT).map(({ scan, dueCount }) => (
           <ListRow
             key={scan.id}
-            icon="albums-outline"
+            leading={<IconTile icon="albums-outline" tone="violet" />}
             title={scan.title}
             trailing={<Badge tone="accent" label={t('study.dueCount', { count: dueCount })} />}
             onPress={() => router.navigate(`/flashcards/${scan.id}`)}

@@ -2,10 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { AdBanner } from '../../components/AdBanner';
 import { Screen } from '../../components/Screen';
 import { TabHeader } from '../../components/TabHeader';
+import { AvailabilityNotice } from './AvailabilityNotice';
 import { DueFlashcards } from './DueFlashcards';
-import { HomeNotices } from './HomeNotices';
 import { QuotaChip } from './QuotaChip';
 import { RecentScans } from './RecentScans';
+import { ResumeNotice } from './ResumeNotice';
 import { ToolGrid } from './ToolGrid';
 
 export function HomeScreen() {
@@ -17,7 +18,8 @@ export function HomeScreen() {
   );
   return (
     <Screen isTab header={header} bottomBar={<AdBanner />}>
-      <HomeNotices />
+      <AvailabilityNotice />
+      <ResumeNotice />
       <ToolGrid />
       <DueFlashcards />
       <RecentScans />

@@ -1,5 +1,6 @@
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { IconTile } from '../../components/IconTile';
@@ -24,7 +25,11 @@ export function RecentScans() {
   );
   const hasScans = recentScans.length > 0;
   const seeAllButton = (
-    <TextButton label={t('home.seeAll')} onPress={() => router.navigate('/history')} />
+    <TextButton
+      label={t('home.seeAll')}
+      onPress={() => router.navigate('/history')}
+      style={styles.seeAll}
+    />
   );
 
   return (
@@ -49,3 +54,8 @@ export function RecentScans() {
     </Section>
   );
 }
+
+const styles = StyleSheet.create({
+  // Keeps the section's title as close to its list as a title without a button.
+  seeAll: { marginVertical: -6 },
+});

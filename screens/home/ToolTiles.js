@@ -11,6 +11,16 @@ import { useTheme } from '../../contexts/ThemeContext';
 
 const PAPER_LINE_WIDTHS = ['100%', '84%', '100%', '92%', '58%', '100%', '88%', '100%', '46%'];
 
+function Tile({ style, ...touchableProps }) {
+  const { colors } = useTheme();
+  return (
+    <Touchable
+      style={[styles.tile, { backgroundColor: colors.card, borderColor: colors.border }, style]}
+      {...touchableProps}
+    />
+  );
+}
+
 function TileCaption({ mode, titleColor, subtitleColor }) {
   const { t } = useTranslation();
   return (
@@ -28,7 +38,7 @@ function TileCaption({ mode, titleColor, subtitleColor }) {
 export function DocumentTile({ onPress, style }) {
   const { colors } = useTheme();
   return (
-    <Touchable
+    <Tile
       onPress={onPress}
       style={[
         styles.largeTile,
@@ -54,55 +64,37 @@ export function DocumentTile({ onPress, style }) {
         <Icon name={MODES.document.icon} size={28} color="onFill" />
       </View>
       <TileCaption mode="document" titleColor="onFill" subtitleColor="onFill" />
-    </Touchable>
+    </Tile>
   );
 }
 
 export function BarcodeTile({ onPress, style }) {
-  const { colors } = useTheme();
   return (
-    <Touchable
-      onPress={onPress}
-      style={[
-        styles.largeTile,
-        { backgroundColor: colors.card, borderColor: colors.border },
-        style,
-      ]}
-    >
+    <Tile onPress={onPress} style={[styles.largeTile, style]}>
       <IconTile icon={MODES.barcode.icon} />
       <TileCaption mode="barcode" titleColor="text" subtitleColor="secondaryText" />
-    </Touchable>
+    </Tile>
   );
 }
 
 export function ToolTile({ mode, onPress, style }) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   return (
-    <Touchable
-      onPress={onPress}
-      style={[
-        styles.smallTile,
-        { backgroundColor: colors.card, borderColor: colors.border },
-        style,
-      ]}
-    >
+    <Tile onPress={onPress} style={[styles.smallTile, style]}>
       <IconTile icon={MODES[mode].icon} tone={MODES[mode].tone} />
       <AppText variant="section" numberOfLines={1} adjustsFontSizeToFit>
         {t(`modes.${mode}.name`)}
       </AppText>
-    </Touchable>
+    </Tile>
   );
 }
 
 const styles = StyleSheet.create({
+  tile: { borderWidth: 1 },
   largeTile: {
-    minHeight: 132,
-    justifyContent: 'space-between',
-    gap: SPACING.screen,
+    gap: SPACING.card,
     padding: 14,
     borderRadius: RADII.card,
-    borderWidth: 1,
     overflow: 'hidden',
   },
   smallTile: {
@@ -111,7 +103,6 @@ const styles = StyleSheet.create({
     paddingTop: SPACING.md,
     paddingBottom: 10,
     borderRadius: RADII.group,
-    borderWidth: 1,
   },
   documentIcon: { height: SIZES.touchTarget, justifyContent: 'center' },
   paper: {

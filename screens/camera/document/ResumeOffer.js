@@ -1,13 +1,11 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { Notice } from '../../../components/Notice';
+import { UnfinishedDocumentNotice } from '../../../components/UnfinishedDocumentNotice';
 import { useStores } from '../../../contexts/StoresContext';
-import { getEditablePages, isUnfinishedDocument } from '../../../utils/document/documentRecord';
+import { isUnfinishedDocument } from '../../../utils/document/documentRecord';
 
 /** Offers the newest unfinished document, if there is one. Taking a photo starts a new one instead. */
 export function ResumeOffer({ onResume }) {
-  const { t } = useTranslation();
   const draft = useStore(useStores().scans, (state) => state.scans.find(isUnfinishedDocument));
   const [isDismissed, setIsDismissed] = useState(false);
 
@@ -15,18 +13,10 @@ export function ResumeOffer({ onResume }) {
     return null;
   }
   return (
-    <Notice
-      tone="accent"
-      icon="document-text-outline"
-      title={t('document.resume.title')}
-      message={t('document.resume.message', {
-        title: draft.title,
-        count: getEditablePages(draft).length,
-      })}
-      actions={[
-        { label: t('document.resume.confirm'), onPress: () => onResume(draft.id) },
-        { label: t('document.resume.dismiss'), onPress: () => setIsDismissed(true) },
-      ]}
+    <UnfinishedDocumentNotice
+      draft={draft}
+      onResume={() => onResume(draft.id)}
+      onDismiss={() => setIsDismissed(true)}
     />
   );
 }

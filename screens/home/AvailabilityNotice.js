@@ -1,15 +1,12 @@
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 import { Notice } from '../../components/Notice';
-import { ScanStatus } from '../../constants/scans';
-import { useStores } from '../../contexts/StoresContext';
 import { useAccount } from '../../hooks/useAccount';
 import { useDateFormats } from '../../hooks/useDateFormats';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { getScanHref } from '../../utils/scans/getScanHref';
 
-function AvailabilityNotice() {
+/** Says why the AI tools are unavailable, if they are. */
+export function AvailabilityNotice() {
   const { t } = useTranslation();
   const router = useRouter();
   const isOnline = useIsOnline();
@@ -39,34 +36,5 @@ function AvailabilityNotice() {
       message={t('home.limitMessage')}
       actions={isPremium ? [] : [upgradeAction]}
     />
-  );
-}
-
-/** Offers to resume the latest scan if it is a document that the app closed on. */
-function ResumeNotice() {
-  const { t } = useTranslation();
-  const router = useRouter();
-  const latestScan = useStore(useStores().scans, (state) => state.scans[0]);
-  if (latestScan?.mode !== 'document' || latestScan.status !== ScanStatus.DRAFT) {
-    return null;
-  }
-  return (
-    <Notice
-      icon="document-text-outline"
-      tone="accent"
-      title={t('home.resumeTitle')}
-      actions={[
-        { label: t('home.resume'), onPress: () => router.navigate(getScanHref(latestScan)) },
-      ]}
-    />
-  );
-}
-
-export function HomeNotices() {
-  return (
-    <>
-      <AvailabilityNotice />
-      <ResumeNotice />
-    </>
   );
 }
