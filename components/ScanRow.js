@@ -41,7 +41,7 @@ export function ScanRow({ scan, timeLabel, leading, children, ...touchableProps 
             {scan.title}
           </AppText>
           {scan.favorite && <Icon name="star" size={15} color="warningText" />}
-          {!isLargeType && (
+          {Boolean(timeLabel) && !isLargeType && (
             <AppText variant="caption" color="secondaryText">
               {timeLabel}
             </AppText>

@@ -1,16 +1,12 @@
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
-import { Spinner } from '../../components/Spinner';
 import { StateMessage } from '../../components/StateMessage';
 
-export function HistoryEmptyState({ isPending, hasScans, onShowAll }) {
+export function HistoryEmptyState({ hasScans, onShowAll }) {
   const { t } = useTranslation();
   const router = useRouter();
 
-  if (isPending) {
-    return <Spinner size="large" style={{ flex: 1 }} />;
-  }
   if (hasScans) {
     return (
       <StateMessage

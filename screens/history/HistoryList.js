@@ -3,6 +3,7 @@ import { FlatList, StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/tokens';
 import { getDayStart } from '../../utils/formatDates';
 import { HistoryRow } from './HistoryRow';
+import { HistorySkeleton } from './HistorySkeleton';
 
 const getScanId = (scan) => scan.id;
 
@@ -12,7 +13,7 @@ function isSameDay(scan, otherScan) {
   );
 }
 
-export function HistoryList({ scans, words, selection, emptyState }) {
+export function HistoryList({ scans, words, selection, isPending, emptyState }) {
   const isFocused = useIsFocused();
 
   function renderRow({ item: scan, index }) {
@@ -34,7 +35,8 @@ export function HistoryList({ scans, words, selection, emptyState }) {
       data={scans}
       keyExtractor={getScanId}
       renderItem={renderRow}
-      ListEmptyComponent={emptyState}
+      ListEmptyComponent={isPending ? null : emptyState}
+      ListFooterComponent={isPending ? HistorySkeleton : null}
       initialNumToRender={12}
       windowSize={7}
       keyboardDismissMode="on-drag"

@@ -44,6 +44,7 @@ export const HistoryRow = memo(function HistoryRow({
     onPress: toggleSelection,
   };
   const browsingProps = {
+    timeLabel: formatTime(scan.createdAt),
     accessibilityActions: [{ name: 'delete', label: t('common.delete') }],
     onAccessibilityAction: deleteScan,
     onLongPress: toggleSelection,
@@ -71,11 +72,7 @@ export const HistoryRow = memo(function HistoryRow({
           isEnabled={!isSelecting}
           onDelete={deleteScan}
         >
-          <ScanRow
-            scan={scan}
-            timeLabel={formatTime(scan.createdAt)}
-            {...(isSelecting ? selectingProps : browsingProps)}
-          >
+          <ScanRow scan={scan} {...(isSelecting ? selectingProps : browsingProps)}>
             {words.length > 0 && <SearchExcerpt scan={scan} words={words} />}
           </ScanRow>
         </SwipeToDelete>

@@ -1,18 +1,15 @@
-import { useRouter } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { IconButton } from '../../components/IconButton';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
-import { TabHeader } from '../../components/TabHeader';
-import { TextButton } from '../../components/TextButton';
 import { SPACING } from '../../constants/tokens';
 import { useStores } from '../../contexts/StoresContext';
 import { HistoryEmptyState } from './HistoryEmptyState';
 import { HistoryFilters } from './HistoryFilters';
+import { BrowsingHeader, SelectionHeader } from './HistoryHeader';
 import { HistoryList } from './HistoryList';
 import { SelectionActions } from './SelectionActions';
 import { NO_FILTERS, useFilteredScans } from './useFilteredScans';
@@ -20,7 +17,6 @@ import { useSelection } from './useSelection';
 
 export function HistoryScreen() {
   const { t } = useTranslation();
-  const router = useRouter();
   const { scans } = useStores();
   const unreadableCount = useStore(scans, (state) => state.unreadableCount);
   const [query, setQuery] = useState('');
@@ -36,28 +32,13 @@ export function HistoryScreen() {
   }
 
   const header = selectedScans ? (
-    <TabHeader title={t('history.selectedCount', { count: selectedScans.length })}>
-      <TextButton
-        label={t('history.selectAll')}
-        onPress={() => selection.selectScans(visibleScans)}
-      />
-      <IconButton icon="close" label={t('common.done')} onPress={selection.endSelection} />
-    </TabHeader>
+    <SelectionHeader
+      selectedCount={selectedScans.length}
+      onSelectAll={() => selection.selectScans(visibleScans)}
+      onDone={selection.endSelection}
+    />
   ) : (
-    <TabHeader title={t('common.tabs.history')}>
-      {hasScans && (
-        <IconButton
-          icon="checkmark-circle-outline"
-          label={t('history.select')}
-          onPress={() => selection.selectScans([])}
-        />
-      )}
-      <IconButton
-        icon="color-palette-outline"
-        label={t('history.palettes')}
-        onPress={() => router.navigate('/palettes')}
-      />
-    </TabHeader>
+    <BrowsingHeader hasScans={hasScans} onStartSelection={() => selection.selectScans([])} />
   );
 
   return (
@@ -92,9 +73,8 @@ export function HistoryScreen() {
         scans={visibleScans}
         words={words}
         selection={selection}
-        emptyState={
-          <HistoryEmptyState isPending={isPending} hasScans={hasScans} onShowAll={showAllScans} />
-        }
+        isPending={isPending}
+        emptyState={<HistoryEmptyState hasScans={hasScans} onShowAll={showAllScans} />}
       />
     </Screen>
   );

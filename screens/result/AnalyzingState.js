@@ -11,8 +11,9 @@ import Animated, {
 } from 'react-native-reanimated';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
+import { SkeletonLine } from '../../components/SkeletonLine';
 import { Spinner } from '../../components/Spinner';
-import { RADII, SPACING } from '../../constants/tokens';
+import { SPACING } from '../../constants/tokens';
 import { useTheme } from '../../contexts/ThemeContext';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { ResultPhoto } from './ResultPhoto';
@@ -44,7 +45,6 @@ function SweepLine() {
 
 export function AnalyzingState({ scan }) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const { vin, problemText } = scan.analysisInput ?? {};
   const typedText = vin ?? problemText;
   const progressText = t(vin ? 'vehicle.vin.decoding' : `modes.${scan.mode}.progress`);
@@ -64,7 +64,7 @@ export function AnalyzingState({ scan }) {
         </View>
         {Boolean(typedText) && <AppText variant="mono">{typedText}</AppText>}
         {SKELETON_WIDTHS.map((width) => (
-          <View key={width} style={[styles.skeleton, { width, backgroundColor: colors.control }]} />
+          <SkeletonLine key={width} width={width} />
         ))}
       </Card>
     </>
@@ -87,5 +87,4 @@ const styles = StyleSheet.create({
     marginBottom: SPACING.xs,
   },
   progressText: { flex: 1 },
-  skeleton: { height: 14, borderRadius: RADII.pill },
 });
