@@ -1,6 +1,13 @@
 import { SAMPLE_VIN } from '../dev/samples/sampleContent.js';
 import { photographSample } from './support/analysis.js';
-import { expect, getServerAccount, openApp, test } from './support/index.js';
+import {
+  expect,
+  getSamplePath,
+  getServerAccount,
+  importImages,
+  openApp,
+  test,
+} from './support/index.js';
 import { pressButton } from './support/signIn.js';
 
 const DECODED_TITLE = 'Honda Accord EX-V6';
@@ -42,6 +49,14 @@ test('shows the vPIC facts at no cost when the model fails', async ({ page }) =>
 
 test('reads a VIN from a barcode', async ({ page }) => {
   await openApp(page, '/camera?mode=vehicle', { sampleName: 'vinBarcode' });
+
+  await expect(getVinField(page)).toHaveValue(SAMPLE_VIN);
+});
+
+test('reads a VIN barcode of a gallery image on the device', async ({ page }) => {
+  await openApp(page, '/camera?mode=vehicle', { isOffline: true });
+
+  await importImages(page, [getSamplePath('vinBarcode')]);
 
   await expect(getVinField(page)).toHaveValue(SAMPLE_VIN);
 });

@@ -8,41 +8,59 @@ import { parseVin } from '../../../functions/shared/parseVin';
 import { useConfirmedBarcodes } from '../barcode/useConfirmedBarcodes';
 import { CameraButton } from '../CameraButton';
 import { PhotoCapture } from '../photo/PhotoCapture';
+import { useVinImport } from './useVinImport';
 
-/** Photographs a car or a VIN plate. A VIN barcode opens the VIN field, which costs no analysis. */
+/**
+ * Photographs a car or a VIN plate. A VIN barcode, in view or in a gallery image, opens the VIN
+ * field, which costs no analysis.
+ */
 export function VehicleCapture() {
   const { t } = useTranslation();
   const router = useRouter();
   const { clock } = useServices();
-  const isScanningPausedRef = useRef(false);
+  const isBusyRef = useRef(false);
+  const isLeavingRef = useRef(false);
 
   function openVinField(params) {
-    isScanningPausedRef.current = true;
+    isLeavingRef.current = true;
     router.replace({ pathname: '/vin', params });
   }
 
-  useConfirmedBarcodes(({ rawValue }) => {
+  /** Returns whether the barcode holds a VIN. */
+  function openVinBarcode({ rawValue }) {
     const currentYear = new Date(clock.now()).getFullYear();
     const { vin, error } = parseVin(rawValue, { inputSource: 'barcode', currentYear });
-    if (!error && !isScanningPausedRef.current) {
-      notificationAsync(NotificationFeedbackType.Success);
-      openVinField({ vin });
+    if (error) {
+      return false;
+    }
+    notificationAsync(NotificationFeedbackType.Success);
+    openVinField({ vin });
+    return true;
+  }
+
+  const { importImages, decoderView } = useVinImport(openVinBarcode);
+  useConfirmedBarcodes((barcode) => {
+    if (!isBusyRef.current && !isLeavingRef.current) {
+      openVinBarcode(barcode);
     }
   });
 
   function handleBusyChange(isBusy) {
-    isScanningPausedRef.current = isBusy;
+    isBusyRef.current = isBusy;
   }
 
   const entryProps = { label: t('vehicle.vin.enter'), onPress: () => openVinField() };
   return (
-    <PhotoCapture
-      hint={t('vehicle.captureHint')}
-      onBusyChange={handleBusyChange}
-      trailing={
-        <CameraButton icon="keypad-outline" text={t('vehicle.vin.label')} {...entryProps} />
-      }
-      fallbackActions={<Button variant="plain" {...entryProps} />}
-    />
+    <>
+      {decoderView}
+      <PhotoCapture
+        onImport={importImages}
+        onBusyChange={handleBusyChange}
+        trailing={
+          <CameraButton icon="keypad-outline" text={t('vehicle.vin.label')} {...entryProps} />
+        }
+        fallbackActions={<Button variant="plain" {...entryProps} />}
+      />
+    </>
   );
 }
