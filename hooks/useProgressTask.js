@@ -13,14 +13,17 @@ export function useProgressTask() {
 
   return async function runTask(title, task) {
     const abortController = new AbortController();
-    const progressStore = createStore(() => ({ fraction: 0, text: t('archive.preparing') }));
+    const progressStore = createStore(() => ({ fraction: 0, text: t('common.preparing') }));
     overlayStore
       .openModal('progress', { title, progressStore })
       .then(() => abortController.abort());
     const closeDialog = overlayStore.getState().modal.close;
 
     function onFileProgress({ completedCount, totalCount }) {
-      const text = t('archive.progress', { completedCount: completedCount + 1, totalCount });
+      const text = t('common.fileProgress', {
+        fileNumber: Math.min(completedCount + 1, totalCount),
+        totalCount,
+      });
       progressStore.setState({ fraction: completedCount / totalCount, text });
     }
 

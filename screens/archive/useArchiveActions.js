@@ -9,7 +9,7 @@ import { AppError } from '../../utils/AppError';
 import { ZIP_MIME_TYPE } from '../../utils/archive/archiveFormat';
 import { createFileName } from '../../utils/createFileName';
 import { getErrorMessage } from '../../utils/getErrorMessage';
-import { joinDetails, joinWords } from '../../utils/text/joinText';
+import { describeContents, describeImport } from './describeSummary';
 
 /** Android's file providers give a ZIP file any of these types. */
 const PICKER_MIME_TYPES = [
@@ -18,8 +18,9 @@ const PICKER_MIME_TYPES = [
   'application/octet-stream',
 ];
 const SUCCESS_STYLE = { tone: 'success', icon: 'checkmark-circle-outline' };
+const ERROR_STYLE = { tone: 'error', icon: 'alert-circle-outline' };
 
-/** `outcome` holds the Notice props of the latest export or import, or null. */
+/** `outcomes` holds the Notice props of the latest operation, under `export` or `import`. */
 export function useArchiveActions() {
   const { t } = useTranslation();
   const { clock, filePicker, files } = useServices();
@@ -27,15 +28,10 @@ export function useArchiveActions() {
   const { formatDate } = useDateFormats();
   const { shareUri } = useShare();
   const runTask = useProgressTask();
-  const [outcome, setOutcome] = useState(null);
-
-  const describeCounts = ({ scanCount, paletteCount }) => ({
-    scans: t('archive.scanCount', { count: scanCount }),
-    palettes: t('archive.paletteCount', { count: paletteCount }),
-  });
+  const [outcomes, setOutcomes] = useState({});
 
   async function runOperation(direction, operation) {
-    setOutcome(null);
+    setOutcomes({});
     try {
       return await runTask(t(`archive.${direction}.running`), ({ signal, onFileProgress }) =>
         operation({ signal, onProgress: onFileProgress }),
@@ -45,12 +41,7 @@ export function useArchiveActions() {
         throw error;
       }
       const title = t(`archive.${direction}.refused`);
-      setOutcome({
-        tone: 'error',
-        icon: 'alert-circle-outline',
-        title,
-        message: getErrorMessage(error, t),
-      });
+      setOutcomes({ [direction]: { ...ERROR_STYLE, title, message: getErrorMessage(error, t) } });
       return null;
     }
   }
@@ -67,11 +58,13 @@ export function useArchiveActions() {
       return;
     }
     const shareArchive = () => shareUri(summary.uri, ZIP_MIME_TYPE);
-    setOutcome({
-      ...SUCCESS_STYLE,
-      title: t('archive.export.done'),
-      message: joinDetails(Object.values(describeCounts(summary))),
-      actions: [{ label: t('archive.export.shareAgain'), onPress: shareArchive }],
+    setOutcomes({
+      export: {
+        ...SUCCESS_STYLE,
+        title: t('archive.export.done'),
+        message: describeContents(summary, t),
+        actions: [{ label: t('archive.export.shareAgain'), onPress: shareArchive }],
+      },
     });
     shareArchive();
   }
@@ -81,18 +74,23 @@ export function useArchiveActions() {
     if (!uri) {
       return;
     }
-    const summary = await runOperation('import', (options) => archive.importLibrary(uri, options));
-    await files.removeUri(uri);
-    if (!summary) {
-      return;
+    try {
+      const summary = await runOperation('import', (options) =>
+        archive.importLibrary(uri, options),
+      );
+      if (summary) {
+        setOutcomes({
+          import: {
+            ...SUCCESS_STYLE,
+            title: t('archive.import.done'),
+            message: describeImport(summary, t),
+          },
+        });
+      }
+    } finally {
+      await files.removeUri(uri);
     }
-    const { skippedScanCount } = summary;
-    const message = joinWords([
-      t('archive.import.summary', describeCounts(summary)),
-      skippedScanCount > 0 && t('archive.import.skipped', { count: skippedScanCount }),
-    ]);
-    setOutcome({ ...SUCCESS_STYLE, title: t('archive.import.done'), message });
   }
 
-  return { outcome, exportLibrary, importLibrary };
+  return { outcomes, exportLibrary, importLibrary };
 }
