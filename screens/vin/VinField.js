@@ -9,22 +9,18 @@ import { Notice } from '../../components/Notice';
 import { TextButton } from '../../components/TextButton';
 import { TextField } from '../../components/TextField';
 import { SPACING } from '../../constants/tokens';
-import { VIN_LENGTH, VinError } from '../../functions/shared/parseVin';
+import { VIN_LENGTH } from '../../functions/shared/parseVin';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useToast } from '../../hooks/useToast';
 
 /** Keeps all 17 characters visible on a 390-point screen. */
 const MAX_VIN_FONT_SCALE = 1.5;
-const ERROR_MESSAGE_KEYS = {
-  [VinError.INVALID_CHARACTER]: 'vehicle.vin.invalidCharacter',
-  [VinError.INVALID_LENGTH]: 'vehicle.vin.invalidLength',
-};
 
 /** `vinInput` is the state from useVinInput. */
 export function VinField({ vinInput, autoFocus, onScan }) {
   const { t } = useTranslation();
   const { showToast } = useToast();
-  const { text, characterCount, validVin, error, changeText, finishEditing } = vinInput;
+  const { text, characterCount, validVin, errorMessage, changeText, finishEditing } = vinInput;
   const counts = { characterCount, totalCount: VIN_LENGTH };
   useAnnouncement(validVin?.checksumValid && t('vehicle.vin.checkDigitValid'));
 
@@ -45,7 +41,7 @@ export function VinField({ vinInput, autoFocus, onScan }) {
         placeholder={t('vehicle.vin.placeholder')}
         variant="mono"
         value={text}
-        error={error && t(ERROR_MESSAGE_KEYS[error], counts)}
+        error={errorMessage}
         onChangeText={changeText}
         onBlur={finishEditing}
         autoFocus={autoFocus}

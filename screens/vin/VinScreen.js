@@ -8,9 +8,9 @@ import { ListSection } from '../../components/ListSection';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { useStores } from '../../contexts/StoresContext';
-import { useDialogs } from '../../hooks/useDialogs';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useOpenAnalysis } from '../../hooks/useOpenAnalysis';
+import { useConfirmDiscardVin } from './useConfirmDiscardVin';
 import { useVinInput } from './useVinInput';
 import { VinField } from './VinField';
 import { VinPreview } from './VinPreview';
@@ -20,21 +20,19 @@ export function VinScreen() {
   const { t } = useTranslation();
   const router = useRouter();
   const { scans } = useStores();
-  const { confirmAction } = useDialogs();
   const openAnalysis = useOpenAnalysis();
   const scannedVin = String(useLocalSearchParams().vin ?? '');
   const vinInput = useVinInput(scannedVin);
   const [isSubmitted, setIsSubmitted] = useState(false);
-  const { text, validVin } = vinInput;
+  const confirmDiscard = useConfirmDiscardVin(vinInput);
+  const { validVin } = vinInput;
+  useLeaveGuard(confirmDiscard);
 
-  function confirmDiscard() {
-    return confirmAction({
-      title: t('vehicle.vin.discardTitle'),
-      confirmLabel: t('vehicle.vin.discard'),
-      isDestructive: true,
-    });
+  async function openCamera() {
+    if (!confirmDiscard || (await confirmDiscard())) {
+      router.replace('/camera?mode=vehicle');
+    }
   }
-  useLeaveGuard(text === scannedVin || text === '' ? null : confirmDiscard);
 
   async function decodeVin() {
     const { vin } = validVin;
@@ -60,11 +58,7 @@ export function VinScreen() {
       header={<ScreenHeader title={t('vehicle.vin.title')} backStyle="close" />}
       footer={footer}
     >
-      <VinField
-        vinInput={vinInput}
-        autoFocus={scannedVin === ''}
-        onScan={() => router.replace('/camera?mode=vehicle')}
-      />
+      <VinField vinInput={vinInput} autoFocus={scannedVin === ''} onScan={openCamera} />
       {validVin ? (
         <VinPreview validVin={validVin} />
       ) : (

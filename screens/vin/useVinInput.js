@@ -1,15 +1,18 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useServices } from '../../contexts/ServicesContext';
 import { parseVin, VIN_LENGTH, VinError } from '../../functions/shared/parseVin';
+import { getVinErrorMessage } from './getVinErrorMessage';
 
 /** A VIN copied from a listing often carries its label. No VIN starts so, since none has an I. */
 const LEADING_LABEL = /^\s*VIN\W*/i;
 
 /**
- * The state of a VinField. `validVin` is parseVin's result, or null. `error` is a VinError; a VIN
- * that is too short has none until `finishEditing`.
+ * The state of a VinField. `validVin` is parseVin's result, or null. A VIN that is too short has
+ * no `errorMessage` until `finishEditing`.
  */
 export function useVinInput(initialText) {
+  const { t } = useTranslation();
   const { clock } = useServices();
   const [text, setText] = useState(initialText);
   const [isEditing, setIsEditing] = useState(false);
@@ -28,7 +31,8 @@ export function useVinInput(initialText) {
     text,
     characterCount,
     validVin: parsedVin.error ? null : parsedVin,
-    error: isIncomplete ? undefined : parsedVin.error,
+    errorMessage: parsedVin.error && !isIncomplete ? getVinErrorMessage(parsedVin, t) : null,
+    hasTypedText: text !== '' && text !== initialText,
     changeText,
     finishEditing: () => setIsEditing(false),
   };

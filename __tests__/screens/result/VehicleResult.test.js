@@ -71,3 +71,21 @@ test('marks a model year that vPIC did not confirm as an estimate', async () => 
 
   expect(screen.getByText('1986 (estimated) · Coupe')).toBeOnTheScreen();
 });
+
+test('offers another analysis when only the model failed', async () => {
+  const payload = { vinDecode, hasAiDetails: false };
+  const { getScan } = await renderAiResult('vehicle', { payload });
+
+  await pressButton('Re-analyze');
+
+  expect(getScan().result.payload.hasAiDetails).toBe(true);
+});
+
+test('asks before a VIN typed into the result is discarded', async () => {
+  await renderAiResult('vehicle');
+  fillField('VIN', '1HGCM8');
+
+  await pressButton('Close');
+
+  expect(screen.getByText('Discard this VIN?')).toBeOnTheScreen();
+});

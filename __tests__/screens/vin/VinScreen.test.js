@@ -40,6 +40,17 @@ test('refuses an invalid character at once', async () => {
   expect(getDecodeButton()).toBeDisabled();
 });
 
+test.each([
+  ['1HGCMi', /“I”.*Could it be the digit 1\?/],
+  ['1HGCMO', /“O”.*Could it be the digit 0\?/],
+  ['1HG*CM', /“\*”.*only digits and the letters/],
+  ['1HG🚗', /“🚗”.*only digits and the letters/],
+])('names the invalid character of %j', async (text, expectedMessage) => {
+  await renderWithText(text);
+
+  expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+});
+
 test('shows no length error while a VIN is being typed', async () => {
   await renderWithText('1HG');
 
@@ -90,6 +101,14 @@ test('asks before a typed VIN is discarded', async () => {
   await renderWithText('1HGCM8');
 
   await pressButton('Close');
+
+  expect(screen.getByText('Discard this VIN?')).toBeOnTheScreen();
+});
+
+test('asks before the camera replaces a typed VIN', async () => {
+  await renderWithText('1HGCM8');
+
+  await pressButton('Scan the barcode or plate');
 
   expect(screen.getByText('Discard this VIN?')).toBeOnTheScreen();
 });

@@ -17,6 +17,7 @@ import { ConfidenceBadge } from '../ai/ConfidenceBadge';
 import { ResultHeading } from '../ai/ResultHeading';
 import { TextRow } from '../ai/TextRow';
 import { ResultPhoto } from '../ResultPhoto';
+import { useScanActions } from '../useScanActions';
 import { VinEditor } from './VinEditor';
 
 function renderValueRow({ key, value }, index) {
@@ -26,6 +27,7 @@ function renderValueRow({ key, value }, index) {
 export function VehicleResult({ scan }) {
   const { t } = useTranslation();
   const openAppUrl = useOpenAppUrl();
+  const { reanalyzeScan } = useScanActions(scan);
   const { confidence, summary, payload } = scan.result;
   const { history, parts, hasAiDetails, vinDecode } = payload;
   const unverifiedBadge = <Badge tone="warning" label={t('vehicle.unverified')} />;
@@ -52,6 +54,7 @@ export function VehicleResult({ scan }) {
           tone="accent"
           title={t('vehicle.noAiDetailsTitle')}
           message={t('vehicle.noAiDetailsMessage')}
+          actions={[{ label: t('result.actions.reanalyze'), onPress: reanalyzeScan }]}
         />
       )}
       <ListSection title={t('vehicle.typicalSpecs')} accessory={unverifiedBadge}>

@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { Footnote } from '../../../components/Footnote';
 import { useStores } from '../../../contexts/StoresContext';
+import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
+import { useConfirmDiscardVin } from '../../vin/useConfirmDiscardVin';
 import { useVinInput } from '../../vin/useVinInput';
 import { VinField } from '../../vin/VinField';
 import { VinPreview } from '../../vin/VinPreview';
@@ -16,6 +18,7 @@ export function VinEditor({ scan }) {
   // A VIN whose decoding failed is offered again.
   const vinInput = useVinInput(scan.analysisInput?.vin ?? decodedVin ?? '');
   const { validVin } = vinInput;
+  useLeaveGuard(useConfirmDiscardVin(vinInput));
 
   return (
     <>
