@@ -8,6 +8,7 @@ import {
   FREE_DAILY_ANALYSIS_COUNT,
   PREMIUM_DAILY_ANALYSIS_COUNT,
 } from '../../functions/shared/limits';
+import { useIsCompact } from '../../hooks/useIsCompact';
 
 /** A plan's value is a count, or whether the plan includes the feature. */
 const FEATURES = [
@@ -17,7 +18,7 @@ const FEATURES = [
   { name: 'deviceTools', free: true, premium: true },
 ];
 const PLAN_STYLES = {
-  free: { color: 'secondaryText', variant: 'body', includedIcon: 'checkmark', width: 56 },
+  free: { color: 'secondaryText', variant: 'body', includedIcon: 'checkmark', width: 52 },
   premium: { color: 'accentText', variant: 'button', includedIcon: 'checkmark-circle', width: 88 },
 };
 /** The plan columns have a fixed width. */
@@ -40,6 +41,7 @@ function PlanCell({ plan, value }) {
 
 function FeatureRow({ name, free, premium }) {
   const { t } = useTranslation();
+  const isCompact = useIsCompact();
   const feature = t(`upgrade.features.${name}`);
 
   function describeValue(value) {
@@ -58,7 +60,7 @@ function FeatureRow({ name, free, premium }) {
         free: describeValue(free),
         premium: describeValue(premium),
       })}
-      style={styles.row}
+      style={[styles.row, !isCompact && styles.tallRow]}
     >
       <AppText variant="bodyMedium" style={styles.feature}>
         {feature}
@@ -94,6 +96,7 @@ const styles = StyleSheet.create({
     paddingRight: SPACING.sm,
     paddingVertical: SPACING.sm,
   },
+  tallRow: { minHeight: SIZES.row },
   feature: { flex: 1 },
   cell: { alignItems: 'center' },
 });

@@ -5,27 +5,31 @@ import { Icon } from '../../components/Icon';
 import { RADII, SPACING } from '../../constants/tokens';
 import { useTheme } from '../../contexts/ThemeContext';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useIsCompact } from '../../hooks/useIsCompact';
 
 const EMBLEM_SIZE = 72;
 
 export function PremiumHero({ icon, title, message }) {
   const { colors } = useTheme();
+  const isCompact = useIsCompact();
   useAnnouncement(title);
 
   return (
     <View aria-live="polite" style={styles.hero}>
-      <LinearGradient
-        colors={[colors.accent, colors.premium]}
-        start={{ x: 0, y: 0 }}
-        end={{ x: 1, y: 1 }}
-        style={styles.emblem}
-      >
-        <Icon name={icon} size={38} color="onFill" />
-      </LinearGradient>
+      {!isCompact && (
+        <LinearGradient
+          colors={[colors.accent, colors.premium]}
+          start={{ x: 0, y: 0 }}
+          end={{ x: 1, y: 1 }}
+          style={styles.emblem}
+        >
+          <Icon name={icon} size={38} color="onFill" />
+        </LinearGradient>
+      )}
       <AppText role="heading" variant="tabTitle" isCentered maxFontSizeMultiplier={1.4}>
         {title}
       </AppText>
-      <AppText color="secondaryText" isCentered style={styles.message}>
+      <AppText color="secondaryText" isCentered style={!isCompact && styles.message}>
         {message}
       </AppText>
     </View>
@@ -33,7 +37,7 @@ export function PremiumHero({ icon, title, message }) {
 }
 
 const styles = StyleSheet.create({
-  hero: { alignItems: 'center', gap: SPACING.sm, marginBottom: SPACING.sm },
+  hero: { alignItems: 'center', gap: SPACING.sm, marginBottom: SPACING.xs },
   emblem: {
     width: EMBLEM_SIZE,
     height: EMBLEM_SIZE,

@@ -1,11 +1,12 @@
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { TextButton } from '../../components/TextButton';
 import { useStores } from '../../contexts/StoresContext';
 import { useAccount } from '../../hooks/useAccount';
 import { isPurchaseInProgress, PurchaseStatus } from '../../stores/purchases/purchaseStatus';
+import { PurchaseFooter } from './PurchaseFooter';
 
 export function PurchaseButtons({ productQuery }) {
   const { t } = useTranslation();
@@ -41,21 +42,20 @@ export function PurchaseButtons({ productQuery }) {
   }
 
   const isRestoring = status === PurchaseStatus.RESTORING;
+  const restoreButton = (
+    <TextButton
+      label={t(isRestoring ? 'upgrade.restoring' : 'upgrade.restore')}
+      disabled={isPurchaseInProgress(status)}
+      onPress={isSignedIn ? purchases.restorePremium : openSignIn}
+    />
+  );
+  // The button of a signed-in user has the price already.
+  const note =
+    price && !isSignedIn ? t('upgrade.renewalWithPrice', { price }) : t('upgrade.renewal');
+
   return (
-    <>
-      {!isSignedIn && price && (
-        <AppText variant="footnote" color="secondaryText" isCentered>
-          {t('upgrade.signInReason', { price })}
-        </AppText>
-      )}
+    <PurchaseFooter note={note} restoreButton={restoreButton}>
       {renderMainButton()}
-      <Button
-        variant="plain"
-        label={t('upgrade.restore')}
-        isBusy={isRestoring}
-        disabled={isPurchaseInProgress(status) && !isRestoring}
-        onPress={isSignedIn ? purchases.restorePremium : openSignIn}
-      />
-    </>
+    </PurchaseFooter>
   );
 }

@@ -16,8 +16,8 @@ import { PurchaseStatus } from '../../stores/purchases/purchaseStatus';
 import { PlanTable } from './PlanTable';
 import { PremiumHero } from './PremiumHero';
 import { PurchaseButtons } from './PurchaseButtons';
+import { PurchaseFooter } from './PurchaseFooter';
 import { PurchaseNotice } from './PurchaseNotice';
-import { SmallPrint } from './SmallPrint';
 import { usePremiumProduct } from './usePremiumProduct';
 
 function useHeroProps() {
@@ -59,7 +59,9 @@ export function UpgradeScreen() {
   const footer = isOffered ? (
     <PurchaseButtons productQuery={productQuery} />
   ) : (
-    <Button label={t('upgrade.done')} onPress={goBack} />
+    <PurchaseFooter note={isPremium && t('upgrade.manage')}>
+      <Button label={t('common.done')} onPress={goBack} />
+    </PurchaseFooter>
   );
 
   return (
@@ -71,11 +73,10 @@ export function UpgradeScreen() {
       <PremiumHero {...heroProps} />
       {!isPremium && <PurchaseNotice isStoreUnreachable={productQuery.isError} />}
       <PlanTable />
-      <SmallPrint text={t(isPremium ? 'upgrade.manage' : 'upgrade.renewal')} />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { paddingTop: 0, paddingBottom: 0 },
+  content: { justifyContent: 'center', paddingTop: 0, paddingBottom: 0 },
 });

@@ -29,6 +29,12 @@ test('compares the daily analyses of the plans', async () => {
   expect(screen.getByLabelText('AI analyses a day. Free: 10. Premium: 200.')).toBeOnTheScreen();
 });
 
+test('states the price and the renewal to a signed-out user', async () => {
+  await renderUpgrade({ login: null });
+
+  expect(screen.getByText('$4.99 a month · Renews until cancelled')).toBeOnTheScreen();
+});
+
 test('explains a reached limit', async () => {
   const login = { usedToday: 10 };
 

@@ -1,0 +1,36 @@
+import { useRouter } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { SPACING } from '../constants/tokens';
+import { TextButton } from './TextButton';
+
+/** A centered row of links to Terms and Privacy. `children` are TextButtons that precede them. */
+export function LegalLinks({ children }) {
+  const { t } = useTranslation();
+  const router = useRouter();
+
+  return (
+    <View style={styles.links}>
+      {children}
+      <TextButton
+        label={t('account.terms')}
+        color="secondaryText"
+        onPress={() => router.navigate('/terms')}
+      />
+      <TextButton
+        label={t('account.privacy')}
+        color="secondaryText"
+        onPress={() => router.navigate('/privacy')}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  links: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: SPACING.xs,
+  },
+});
