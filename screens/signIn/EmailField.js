@@ -6,6 +6,7 @@ export function EmailField(fieldProps) {
   return (
     <TextField
       label={t('signIn.email')}
+      placeholder={t('signIn.emailExample')}
       icon="mail-outline"
       fill="card"
       inputMode="email"

@@ -1,7 +1,8 @@
-import { useRef, useState } from 'react';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
+import { LegalLinks } from '../../components/LegalLinks';
 import { TextButton } from '../../components/TextButton';
 import { SPACING } from '../../constants/tokens';
 import { useStores } from '../../contexts/StoresContext';
@@ -19,7 +20,9 @@ import { useSignInForm } from './useSignInForm';
 export function PasswordStep({
   isNewUser,
   email,
+  password,
   onEmailChange,
+  onPasswordChange,
   onSignedIn,
   onSwitch,
   onUseCode,
@@ -27,7 +30,6 @@ export function PasswordStep({
 }) {
   const { t } = useTranslation();
   const { account } = useStores();
-  const [password, setPassword] = useState('');
   const passwordRef = useRef(null);
   const textKey = isNewUser ? 'signIn.create' : 'signIn.login';
 
@@ -59,6 +61,7 @@ export function PasswordStep({
             onPress={onUseCode}
           />
           <Button variant="plain" label={t(`${textKey}.switch`)} onPress={onSwitch} />
+          {isNewUser && <LegalLinks />}
         </>
       }
     >
@@ -75,7 +78,7 @@ export function PasswordStep({
         isNew={isNewUser}
         value={password}
         error={form.errors.password}
-        onChangeText={form.createChangeHandler(setPassword)}
+        onChangeText={form.createChangeHandler(onPasswordChange)}
         onSubmitEditing={form.submitForm}
       />
       {!isNewUser && (

@@ -1,16 +1,17 @@
-import { useLocalSearchParams } from 'expo-router';
+import { useIsFocused, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { useAccount } from '../../hooks/useAccount';
+import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { useGoBack } from '../../hooks/useGoBack';
 import { useToast } from '../../hooks/useToast';
 import { EnterCodeStep } from './EnterCodeStep';
 import { NewPasswordStep } from './NewPasswordStep';
 import { PasswordStep } from './PasswordStep';
 import { RequestCodeStep } from './RequestCodeStep';
-import { CodePurpose, SignInStep } from './signInSteps';
+import { CodePurpose, getPreviousStep, SignInStep } from './signInSteps';
 
 const FIRST_SIGN_IN_STEP = { name: SignInStep.PASSWORD };
 const FIRST_VERIFICATION_STEP = {
@@ -25,11 +26,16 @@ export function SignInScreen() {
   const { user, isSignedIn } = useAccount();
   const { showToast } = useToast();
   const goBack = useGoBack();
+  const isFocused = useIsFocused();
   const [typedEmail, setEmail] = useState('');
+  const [password, setPassword] = useState('');
   const [chosenStep, setStep] = useState(null);
   const isVerification = intent === 'verify' && isSignedIn;
   const email = isVerification ? user.email : typedEmail;
   const step = chosenStep ?? (isVerification ? FIRST_VERIFICATION_STEP : FIRST_SIGN_IN_STEP);
+  const previousStep = getPreviousStep(step);
+  const showPreviousStep = () => setStep(previousStep);
+  useAndroidBack(isFocused && previousStep ? showPreviousStep : null);
 
   function finishWithToast(messageKey) {
     showToast(t(messageKey));
@@ -58,7 +64,7 @@ export function SignInScreen() {
             email={email}
             onEmailChange={setEmail}
             onCodeSent={() => setStep({ name: SignInStep.ENTER_CODE, purpose: step.purpose })}
-            onUsePassword={() => setStep({ name: SignInStep.PASSWORD })}
+            onUsePassword={showPreviousStep}
           />
         );
       case SignInStep.ENTER_CODE:
@@ -66,7 +72,7 @@ export function SignInScreen() {
           <EnterCodeStep
             email={email}
             onAccepted={handleCodeAccepted}
-            onChangeEmail={isVerification ? undefined : () => requestCode(step.purpose)}
+            onChangeEmail={isVerification ? undefined : showPreviousStep}
           />
         );
       case SignInStep.NEW_PASSWORD:
@@ -84,6 +90,8 @@ export function SignInScreen() {
             isNewUser={isNewUser}
             email={email}
             onEmailChange={setEmail}
+            password={password}
+            onPasswordChange={setPassword}
             onSignedIn={() => finishWithToast('signIn.signedIn')}
             onSwitch={() =>
               setStep({ name: isNewUser ? SignInStep.PASSWORD : SignInStep.CREATE_ACCOUNT })

@@ -5,16 +5,18 @@ import { IconTile } from '../../components/IconTile';
 import { Notice } from '../../components/Notice';
 import { SPACING } from '../../constants/tokens';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useIsCompact } from '../../hooks/useIsCompact';
 
 /** `form` comes from useSignInForm, `children` are its fields, and `alternatives` are Buttons. */
 export function StepLayout({ icon, title, message, form, submitLabel, alternatives, children }) {
+  const isCompact = useIsCompact();
   useAnnouncement(title);
 
   return (
     <View style={styles.step}>
       <View aria-live="polite" style={styles.heading}>
-        <IconTile icon={icon} size={56} />
-        <AppText role="heading" variant="title" style={styles.title}>
+        {!isCompact && <IconTile icon={icon} size={56} />}
+        <AppText role="heading" variant="title" style={!isCompact && styles.titleBelowIcon}>
           {title}
         </AppText>
         <AppText color="secondaryText">{message}</AppText>
@@ -34,6 +36,6 @@ export function StepLayout({ icon, title, message, form, submitLabel, alternativ
 const styles = StyleSheet.create({
   step: { gap: SPACING.screen, paddingHorizontal: SPACING.xs },
   heading: { gap: SPACING.xs, marginBottom: SPACING.xs },
-  title: { marginTop: SPACING.md },
+  titleBelowIcon: { marginTop: SPACING.md },
   actions: { gap: SPACING.sm },
 });

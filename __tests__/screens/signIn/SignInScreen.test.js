@@ -61,6 +61,15 @@ describe('password', () => {
     expect(screen.getByText("That email and password don't match.")).toBeOnTheScreen();
   });
 
+  test('keeps the typed password for account creation', async () => {
+    await openSignIn();
+    fillField('Password', TEST_PASSWORD);
+
+    await pressButton(/Create an account/);
+
+    expect(screen.getByLabelText('Password')).toHaveDisplayValue(TEST_PASSWORD);
+  });
+
   test('says so when sign-in is unreachable', async () => {
     const { services } = await openSignIn();
     act(() => services.connectivity.setOnline(false));
