@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { StyleSheet } from 'react-native';
 import { ErrorCode } from '../../../functions/shared/errorCodes';
 import { MAX_TRANSLATION_CHARACTERS } from '../../../functions/shared/limits';
 import { AppError } from '../../../utils/AppError';
@@ -33,6 +34,18 @@ describe('editing', () => {
     expect(getScan()).toMatchObject({ hasUserEdits: true, result: { text: 'Closed on Sundays' } });
   });
 
+  test.each([
+    ['مغلق يوم الأحد', 'rtl'],
+    ['1. סגור', 'rtl'],
+    ['Closed (مغلق)', undefined],
+  ])('writes %j in the direction %s', async (text, expectedDirection) => {
+    await renderAiResult('ocr', { text });
+
+    const { style } = screen.getByLabelText('Recognized text').props;
+
+    expect(StyleSheet.flatten(style).writingDirection).toBe(expectedDirection);
+  });
+
   test('asks before an unsaved edit is discarded', async () => {
     const { services } = await renderAiResult('ocr');
     rejectNextWrite(services);
@@ -63,6 +76,14 @@ describe('translation', () => {
     await pressButton('Translate');
 
     expect(screen.getByText('[fr] Closed')).toBeOnTheScreen();
+  });
+
+  test('keeps the default language when the text is edited', async () => {
+    await renderAiResult('ocr');
+
+    await editText('Closed');
+
+    expect(screen.getByRole('button', { name: 'Translate into Spanish' })).toBeOnTheScreen();
   });
 
   test('remembers the language after a restart', async () => {

@@ -15,6 +15,7 @@ import { isTranslationStale } from '../../../utils/results/ocr';
 import { joinDetails } from '../../../utils/text/joinText';
 import { ResultHeading } from '../ai/ResultHeading';
 import { SourcePhotos } from '../ai/SourcePhotos';
+import { getDirectionStyle } from './getDirectionStyle';
 import { TextActions } from './TextActions';
 import { TranslatedText } from './TranslatedText';
 import { TranslationControls } from './TranslationControls';
@@ -53,7 +54,7 @@ export function OcrResult({ scan }) {
             multiline
             value={text}
             onChangeText={editor.changeText}
-            style={styles.editor}
+            style={[styles.editor, getDirectionStyle(text)]}
           />
           {saveError && (
             <Notice

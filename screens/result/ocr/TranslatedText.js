@@ -8,13 +8,13 @@ import { Section } from '../../../components/Section';
 import { SPACING } from '../../../constants/tokens';
 import { getLanguage } from '../../../functions/shared/languages';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
+import { getDirectionStyle } from './getDirectionStyle';
 import { TextActions } from './TextActions';
 
 export function TranslatedText({ scan, isStale }) {
   const { t, i18n } = useTranslation();
   const { translatedText, targetLang } = scan.result;
-  const { names, isRtl } = getLanguage(targetLang);
-  const languageName = names[i18n.language];
+  const languageName = getLanguage(targetLang).names[i18n.language];
   const content = {
     title: `${scan.title} (${targetLang})`,
     text: translatedText,
@@ -35,7 +35,7 @@ export function TranslatedText({ scan, isStale }) {
           selectable
           aria-live="polite"
           color={isStale ? 'secondaryText' : 'text'}
-          style={[styles.text, isRtl && styles.rightToLeft]}
+          style={[styles.text, getDirectionStyle(translatedText)]}
         >
           {translatedText}
         </AppText>
@@ -48,5 +48,4 @@ export function TranslatedText({ scan, isStale }) {
 const styles = StyleSheet.create({
   card: { padding: SPACING.md },
   text: { padding: SPACING.xs },
-  rightToLeft: { writingDirection: 'rtl', textAlign: 'right' },
 });

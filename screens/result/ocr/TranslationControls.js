@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -22,7 +23,11 @@ export function TranslationControls({ scan, editor }) {
   const { settings } = useStores();
   const { showModal } = useDialogs();
   const savedTargetLang = useStore(settings, (state) => state.targetLang);
-  const targetLang = savedTargetLang ?? getDefaultTargetLang(scan.result.sourceLang, i18n.language);
+  // Chosen once: an edit clears `sourceLang`, which must not change the target.
+  const [defaultTargetLang] = useState(
+    scan.result.targetLang ?? getDefaultTargetLang(scan.result.sourceLang, i18n.language),
+  );
+  const targetLang = savedTargetLang ?? defaultTargetLang;
   const languageName = getLanguage(targetLang).names[i18n.language];
   const request = useTranslationRequest(scan, editor, targetLang);
   const isUpToDate =
