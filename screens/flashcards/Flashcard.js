@@ -14,15 +14,17 @@ import { Touchable } from '../../components/Touchable';
 import { DURATIONS_MS, RADII, SPACING } from '../../constants/tokens';
 import { useTheme } from '../../contexts/ThemeContext';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useIsLargeType } from '../../hooks/useIsLargeType';
 
 const EDGE_ON_DEGREES = -90;
 const PERSPECTIVE = 1200;
-const MAX_LARGE_TEXT_CHARACTERS = 110;
+const MAX_TITLE_TEXT_CHARACTERS = 110;
 
 /** Starts on the question. A press turns it over. */
 export function Flashcard({ card }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const isLargeType = useIsLargeType();
   const [isAnswerShown, setIsAnswerShown] = useState(false);
   const rotationDegrees = useSharedValue(0);
   const rotationStyle = useAnimatedStyle(() => ({
@@ -62,7 +64,7 @@ export function Flashcard({ card }) {
             </AppText>
           )}
           <AppText
-            variant={text.length > MAX_LARGE_TEXT_CHARACTERS ? 'header' : 'title'}
+            variant={isLargeType || text.length > MAX_TITLE_TEXT_CHARACTERS ? 'header' : 'title'}
             isCentered
           >
             {text}

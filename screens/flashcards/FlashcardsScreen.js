@@ -2,11 +2,9 @@ import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { MissingScanScreen } from '../../components/MissingScanScreen';
-import { Screen } from '../../components/Screen';
-import { ScreenHeader } from '../../components/ScreenHeader';
-import { StateMessage } from '../../components/StateMessage';
 import { useGoBack } from '../../hooks/useGoBack';
 import { useScan } from '../../hooks/useScan';
+import { DeckMessage } from './DeckMessage';
 import { PracticeSession } from './PracticeSession';
 
 export function FlashcardsScreen() {
@@ -22,15 +20,13 @@ export function FlashcardsScreen() {
     return <PracticeSession key={scan.id} scan={scan} />;
   }
   return (
-    <Screen header={<ScreenHeader title={t('study.flashcards')} backStyle="close" />}>
-      <StateMessage
-        icon="albums-outline"
-        tone="violet"
-        title={t('study.noCardsTitle')}
-        message={t('study.noCardsMessage')}
-      >
-        <Button label={t('common.goBack')} onPress={goBack} />
-      </StateMessage>
-    </Screen>
+    <DeckMessage
+      icon="albums-outline"
+      tone="violet"
+      title={t('study.noCardsTitle')}
+      message={t('study.noCardsMessage')}
+    >
+      <Button label={t('common.goBack')} onPress={goBack} />
+    </DeckMessage>
   );
 }

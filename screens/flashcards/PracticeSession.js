@@ -4,11 +4,11 @@ import { IconButton } from '../../components/IconButton';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
-import { StateMessage } from '../../components/StateMessage';
 import { useServices } from '../../contexts/ServicesContext';
 import { useDateFormats } from '../../hooks/useDateFormats';
 import { getNextDueAt } from '../../utils/flashcards/schedule';
 import { Deck } from './Deck';
+import { DeckMessage } from './DeckMessage';
 import { SessionActions } from './SessionActions';
 import { SessionScore } from './SessionScore';
 import { useEditCard } from './useEditCard';
@@ -25,19 +25,17 @@ export function PracticeSession({ scan }) {
 
   if (cardCount === 0) {
     return (
-      <Screen header={<ScreenHeader title={t('study.flashcards')} backStyle="close" />}>
-        <StateMessage
-          icon="checkmark-done"
-          tone="success"
-          title={t('study.nothingDueTitle')}
-          message={nextDueAt && t('study.nothingDueMessage', { date: formatDate(nextDueAt) })}
-        >
-          <Button
-            label={t('study.practiceAll')}
-            onPress={() => session.restartSession(scan.flashcards)}
-          />
-        </StateMessage>
-      </Screen>
+      <DeckMessage
+        icon="checkmark-done"
+        tone="success"
+        title={t('study.nothingDueTitle')}
+        message={nextDueAt && t('study.nothingDueMessage', { date: formatDate(nextDueAt) })}
+      >
+        <Button
+          label={t('study.practiceAll')}
+          onPress={() => session.restartSession(scan.flashcards)}
+        />
+      </DeckMessage>
     );
   }
 

@@ -3,8 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 import { AppText } from '../../components/AppText';
 import { useTheme } from '../../contexts/ThemeContext';
+import { useIsCompact } from '../../hooks/useIsCompact';
 
 const SIZE = 148;
+const COMPACT_SIZE = 112;
 const STROKE_WIDTH = 12;
 const CENTER = SIZE / 2;
 const RADIUS = CENTER - STROKE_WIDTH / 2;
@@ -15,10 +17,11 @@ const CIRCLE_PROPS = { cx: CENTER, cy: CENTER, r: RADIUS, fill: 'none', strokeWi
 export function ScoreRing({ fraction }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const size = useIsCompact() ? COMPACT_SIZE : SIZE;
 
   return (
-    <View aria-hidden style={styles.ring}>
-      <Svg width={SIZE} height={SIZE} style={styles.arcs}>
+    <View aria-hidden style={[styles.ring, { width: size, height: size }]}>
+      <Svg width={size} height={size} viewBox={`0 0 ${SIZE} ${SIZE}`} style={styles.arcs}>
         <Circle {...CIRCLE_PROPS} stroke={colors.border} />
         {fraction > 0 && (
           <Circle
@@ -29,7 +32,7 @@ export function ScoreRing({ fraction }) {
           />
         )}
       </Svg>
-      <AppText variant="tabTitle" maxFontSizeMultiplier={1.3}>
+      <AppText variant="tabTitle" maxFontSizeMultiplier={1}>
         {t('study.percent', { percent: Math.round(fraction * 100) })}
       </AppText>
     </View>
@@ -37,6 +40,6 @@ export function ScoreRing({ fraction }) {
 }
 
 const styles = StyleSheet.create({
-  ring: { width: SIZE, height: SIZE, alignItems: 'center', justifyContent: 'center' },
+  ring: { alignItems: 'center', justifyContent: 'center' },
   arcs: { position: 'absolute', transform: [{ rotate: '-90deg' }] },
 });

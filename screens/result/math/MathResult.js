@@ -20,6 +20,7 @@ const PROBLEM_FIELD_PROPS = {
   autoCorrect: false,
   selectTextOnFocus: false,
   enterKeyHint: 'enter',
+  style: { minHeight: 112, maxHeight: 180 },
 };
 
 export function MathResult({ scan }) {

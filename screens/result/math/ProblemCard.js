@@ -24,6 +24,7 @@ export function ProblemCard({ problem, answer, verification, onEdit }) {
             label={t('common.edit')}
             aria-label={t('math.editProblem')}
             onPress={onEdit}
+            style={styles.editButton}
           />
         </View>
         <Formula formula={problem} fontSize={PROBLEM_FONT_SIZE} />
@@ -53,5 +54,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
   },
+  editButton: { alignItems: 'flex-end', paddingHorizontal: 0 },
   answer: { gap: SPACING.xs, padding: 14, borderRadius: RADII.button },
 });

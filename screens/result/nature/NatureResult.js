@@ -24,9 +24,11 @@ export function NatureResult({ scan }) {
         {Boolean(category) && <Badge icon="pricetag-outline" label={category} />}
       </ResultHeading>
       <Notice icon="warning" title={t('nature.safetyNote')} message={t('nature.safetyReason')} />
-      <AppText selectable style={styles.description}>
-        {summary}
-      </AppText>
+      {Boolean(summary) && (
+        <AppText selectable style={styles.description}>
+          {summary}
+        </AppText>
+      )}
       <ListSection title={t('nature.facts')}>
         {facts.map((fact, index) => (
           <TextRow

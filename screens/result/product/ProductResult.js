@@ -7,6 +7,7 @@ import { createAmazonSearchUrl } from '../../../utils/links/createAmazonSearchUr
 import { getProductSearchQuery } from '../../../utils/results/product';
 import { ConfidenceBadge } from '../ai/ConfidenceBadge';
 import { ResultHeading } from '../ai/ResultHeading';
+import { TextRow } from '../ai/TextRow';
 import { ResultPhoto } from '../ResultPhoto';
 
 const PHOTO_HEIGHT = 260;
@@ -20,21 +21,22 @@ export function ProductResult({ scan }) {
   return (
     <>
       <ResultPhoto scan={scan} height={PHOTO_HEIGHT} />
-      <ResultHeading scan={scan} summary={summary}>
+      <ResultHeading scan={scan}>
         <ConfidenceBadge confidence={confidence} />
       </ResultHeading>
+      <Button
+        icon="cart-outline"
+        label={t('product.searchAmazon')}
+        onPress={() => openAppUrl(createAmazonSearchUrl(searchQuery))}
+      />
       <ListSection title={t('product.details')} footnote={t('product.searchNote')}>
+        {Boolean(summary) && <TextRow text={summary} />}
         <ValueRow
           label={t('product.brand')}
           value={payload.productBrand || t('product.unknownBrand')}
         />
         <ValueRow label={t('product.searchQuery')} value={searchQuery} />
       </ListSection>
-      <Button
-        icon="cart-outline"
-        label={t('product.searchAmazon')}
-        onPress={() => openAppUrl(createAmazonSearchUrl(searchQuery))}
-      />
     </>
   );
 }
