@@ -23,6 +23,9 @@ export function createDevServices({ deviceServices, persistence, connection }) {
   installOfflineFetch({ devSettings, emulator });
   const backend = createFirebaseBackend({ firebaseConfig: FIREBASE_CONFIG, persistence, emulator });
   const { Camera, files, imagePicker, keyValueStorage } = deviceServices;
+  const { storeBehavior, mediaStorageBehavior } = devSettings.getState();
+  const billing = createFakeBilling({ devSettings, devServerUrl: devServer.url, keyValueStorage });
+  const mediaStorage = createFakeMediaStorage({ devSettings, files });
 
   return {
     ...withFaults(
@@ -33,8 +36,8 @@ export function createDevServices({ deviceServices, persistence, connection }) {
     imagePicker: withSampleGallery(imagePicker, { devSettings, devServer, files }),
     backend: withModelBehavior(backend, { devSettings, devServer }),
     crashReporter: consoleCrashReporter,
-    billing: createFakeBilling({ devSettings, devServerUrl: devServer.url, keyValueStorage }),
+    billing: storeBehavior === 'missing' ? null : billing,
     AdBanner: FakeAdBanner,
-    mediaStorage: createFakeMediaStorage({ devSettings, files }),
+    mediaStorage: mediaStorageBehavior === 'missing' ? null : mediaStorage,
   };
 }

@@ -45,7 +45,7 @@ export function ControlPanel({ services, devServer, hasSampleCamera }) {
 
 const styles = StyleSheet.create({
   panel: { flex: 1, backgroundColor: panelColors.background },
-  header: { flexDirection: 'row', alignItems: 'center', gap: 8, padding: 16 },
-  title: { flex: 1, color: panelColors.text, fontSize: 20, fontWeight: '700' },
+  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 8, padding: 16 },
+  title: { flexGrow: 1, color: panelColors.text, fontSize: 20, fontWeight: '700' },
   content: { gap: 20, padding: 16, paddingTop: 4 },
 });

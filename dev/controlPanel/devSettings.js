@@ -11,6 +11,7 @@ export const DEFAULT_DEV_SETTINGS = {
   gallerySampleName: null,
   /** 'normal', or a behavior of the stand-in model server. */
   modelBehavior: 'normal',
+  /** For both vendors, 'missing' launches the app without the service, as a release has it. */
   storeBehavior: 'normal',
   mediaStorageBehavior: 'normal',
   isDiskFull: false,

@@ -63,6 +63,7 @@ export const FAULT_CHOICES = [
       ['delay', 'Delay'],
       ['refuse', 'Refuses'],
       ['unavailable', 'Unavailable'],
+      ['missing', 'None (after reload)'],
     ],
   },
   {
@@ -72,6 +73,7 @@ export const FAULT_CHOICES = [
       ['normal', 'Works'],
       ['delay', 'Delay'],
       ['error', 'Error'],
+      ['missing', 'None (after reload)'],
     ],
   },
   {
