@@ -6,10 +6,12 @@ import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { TabHeader } from '../../components/TabHeader';
+import { useServices } from '../../contexts/ServicesContext';
 import { useStores } from '../../contexts/StoresContext';
 import { useAccount } from '../../hooks/useAccount';
 import { useToast } from '../../hooks/useToast';
 import { APP_LANGUAGES } from '../../stores/settings/createSettingsStore';
+import { BackupToggle } from '../backup/BackupToggle';
 import { BackupRow } from './BackupRow';
 import { DeletionNotice } from './DeletionNotice';
 import { DeletionRow } from './DeletionRow';
@@ -24,7 +26,8 @@ export function AccountScreen() {
   const { t } = useTranslation();
   const router = useRouter();
   const { account, deletion, palettes } = useStores();
-  const { isSignedIn } = useAccount();
+  const { mediaStorage } = useServices();
+  const { isSignedIn, isPremium } = useAccount();
   const { showToast } = useToast();
   const paletteCount = useStore(palettes, (state) => state.palettes.length);
   const deletionRequestedAt = useStore(deletion, (state) => state.requestedAt);
@@ -43,10 +46,11 @@ export function AccountScreen() {
       <Section title={t('account.yourScans')}>
         <ListGroup>
           <BackupRow />
+          {isPremium && mediaStorage !== null && <BackupToggle />}
           <ListRow
             icon="color-palette-outline"
             title={t('account.palettes')}
-            value={paletteCount}
+            value={String(paletteCount)}
             onPress={() => router.navigate('/palettes')}
           />
           <ListRow
@@ -73,6 +77,13 @@ export function AccountScreen() {
         </ListGroup>
       </Section>
       <ListGroup>
+        {isPremium && (
+          <ListRow
+            icon="card-outline"
+            title={t('account.subscription')}
+            onPress={() => router.navigate('/upgrade')}
+          />
+        )}
         {isSignedIn && (
           <ListRow
             icon="log-out-outline"

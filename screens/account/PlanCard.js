@@ -9,6 +9,7 @@ import { RADII, SIZES, SPACING } from '../../constants/tokens';
 import { useTheme } from '../../contexts/ThemeContext';
 import { useAccount } from '../../hooks/useAccount';
 import { useDateFormats } from '../../hooks/useDateFormats';
+import { useIsLargeType } from '../../hooks/useIsLargeType';
 import { QuotaMeter } from './QuotaMeter';
 
 function Avatar({ email }) {
@@ -31,6 +32,7 @@ export function PlanCard() {
   const router = useRouter();
   const { account, user, isSignedIn, isPremium } = useAccount();
   const { formatDate } = useDateFormats();
+  const isLargeType = useIsLargeType();
   const planLabel = isPremium
     ? t('account.premiumPlan', { date: formatDate(account.premiumUntil) })
     : t('account.freePlan');
@@ -38,9 +40,14 @@ export function PlanCard() {
   return (
     <Card style={styles.card}>
       <View style={styles.identity}>
-        <Avatar email={user?.email} />
+        {!isLargeType && <Avatar email={user?.email} />}
         <View style={styles.names}>
-          <AppText variant="header" maxFontSizeMultiplier={1.5}>
+          <AppText
+            variant="header"
+            maxFontSizeMultiplier={1.5}
+            numberOfLines={1}
+            ellipsizeMode="middle"
+          >
             {isSignedIn ? user.email : t('account.signedOut')}
           </AppText>
           {account && (
@@ -48,6 +55,7 @@ export function PlanCard() {
               {isPremium && <Icon name="sparkles" size={13} color="accentText" />}
               <AppText
                 variant="footnote"
+                maxFontSizeMultiplier={1.5}
                 color={isPremium ? 'accentText' : 'secondaryText'}
                 style={styles.names}
               >

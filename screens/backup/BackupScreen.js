@@ -1,9 +1,11 @@
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
+import { ListGroup } from '../../components/ListGroup';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { StateMessage } from '../../components/StateMessage';
+import { useAccount } from '../../hooks/useAccount';
 import { useBackupStatus } from '../../hooks/useBackupStatus';
 import { BackupNotices } from './BackupNotices';
 import { BackupStatusCard } from './BackupStatusCard';
@@ -36,7 +38,7 @@ function BlockedState({ status }) {
 export function BackupScreen() {
   const { t } = useTranslation();
   const status = useBackupStatus();
-  const hasToggle = status !== 'freePlan' && status !== 'unknownPlan';
+  const { isPremium } = useAccount();
 
   return (
     <Screen header={<ScreenHeader title={t('account.backup')} />}>
@@ -46,7 +48,11 @@ export function BackupScreen() {
         <>
           <BackupStatusCard status={status} />
           <BackupNotices />
-          {hasToggle && <BackupToggle />}
+          {isPremium && (
+            <ListGroup>
+              <BackupToggle />
+            </ListGroup>
+          )}
           <RestoreSection />
         </>
       )}

@@ -2,12 +2,12 @@ import { useRouter } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, Switch, View } from 'react-native';
-import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { useStores } from '../../contexts/StoresContext';
 import { useTheme } from '../../contexts/ThemeContext';
 import { useAccount } from '../../hooks/useAccount';
 
+/** A ListGroup row for a signed-in Premium user. */
 export function BackupToggle() {
   const { t } = useTranslation();
   const router = useRouter();
@@ -44,18 +44,16 @@ export function BackupToggle() {
     </View>
   );
   return (
-    <ListGroup>
-      <ListRow
-        role="switch"
-        aria-checked={isEnabled}
-        icon="cloud-upload-outline"
-        title={t('backup.toggle')}
-        subtitle={needsVerification ? t('backup.verifyFirst') : user.email}
-        trailing={indicator}
-        trailingIcon={null}
-        onPress={toggleBackup}
-      />
-    </ListGroup>
+    <ListRow
+      role="switch"
+      aria-checked={isEnabled}
+      icon="sync-outline"
+      title={t('backup.toggle')}
+      subtitle={needsVerification && t('backup.verifyFirst')}
+      trailing={indicator}
+      trailingIcon={null}
+      onPress={toggleBackup}
+    />
   );
 }
 

@@ -1,5 +1,6 @@
 import { act, screen, userEvent } from 'expo-router/testing-library';
 import { TEST_EMAIL } from '../../support/createFakeAuth';
+import { createFakeCloud } from '../../support/createFakeCloud';
 import { createFakeServices } from '../../support/createFakeServices';
 import { renderApp } from '../../support/renderApp';
 import { pressButton } from '../../support/userActions';
@@ -50,6 +51,49 @@ test.each([
   await pressButton(name);
 
   expect(screen).toHavePathname(pathname);
+});
+
+test('counts the palettes', async () => {
+  const { stores } = await renderAccount();
+
+  await act(() => stores.palettes.createPalette('Kitchen'));
+
+  expect(screen.getByRole('button', { name: /^Palettes/ })).toHaveTextContent(/1/);
+});
+
+describe('backup toggle', () => {
+  function renderWithMediaStorage(accountFields) {
+    const services = createFakeCloud().createPhoneServices(accountFields);
+    return renderApp({ url: '/account', services });
+  }
+
+  test('turns backup on for a Premium user', async () => {
+    const { stores } = await renderWithMediaStorage({ backupEnabled: false });
+
+    await userEvent.press(await screen.findByRole('switch', { name: 'Back up automatically' }));
+
+    expect(stores.account.getAccount().backupEnabled).toBe(true);
+  });
+
+  test('is absent for a free user', async () => {
+    await renderWithMediaStorage({ plan: 'free' });
+
+    expect(screen.queryByRole('switch')).toBeNull();
+  });
+
+  test('is absent without media storage', async () => {
+    await renderAccount({ plan: 'premium' });
+
+    expect(screen.queryByRole('switch')).toBeNull();
+  });
+});
+
+test('tells a Premium user where to manage the subscription', async () => {
+  await renderAccount({ plan: 'premium' });
+
+  await pressButton('Subscription');
+
+  expect(screen.getByText(/^Manage or cancel/)).toBeOnTheScreen();
 });
 
 test('signs out', async () => {
