@@ -83,6 +83,7 @@ describe('Wi-Fi', () => {
   test.each([
     ['an unescaped semicolon', 'WIFI:S:Loft;P:one;two;H:true;;', 'one;two'],
     ['text after the terminator', 'WIFI:S:Loft;P:one;;Welcome', 'one'],
+    ['commas between fields', 'WIFI:S:Loft,P:one,T:WPA;;', 'one'],
     ['one field per line', 'WIFI:S:Loft\r\nP:one\r\nT:WPA', 'one'],
     ['a trailing space', 'WIFI:S:Loft;P:one ', 'one '],
     ['a percent sign', 'WIFI:S:Loft;P:100%25;;', '100%25'],

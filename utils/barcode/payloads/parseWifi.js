@@ -4,6 +4,14 @@ import { readEscapedFields, removeEscapes } from './escapedFields.js';
 const QUOTED_HEX_PATTERN = /^"([0-9a-f]+)"$/i;
 /** A typed payload can have one field per line instead of semicolons. */
 const LINE_BREAK_BEFORE_KEY = /[\r\n]+(?=[TSPH]:)/gi;
+/** Or commas, which count as separators only if no semicolon stands between two fields. */
+const COMMA_BEFORE_KEY = /(?<!\\),\s*(?=[TSPH]:)/gi;
+const INNER_SEMICOLON = /;\s*[^;\s]/;
+
+function normalizeSeparators(text) {
+  const payload = text.replace(LINE_BREAK_BEFORE_KEY, ';');
+  return INNER_SEMICOLON.test(payload) ? payload : payload.replace(COMMA_BEFORE_KEY, ';');
+}
 
 /** Spaces are significant in an SSID and in a password. */
 function getExactValue(fields, key) {
@@ -12,7 +20,7 @@ function getExactValue(fields, key) {
 }
 
 export function parseWifi(text) {
-  const fields = readEscapedFields(text.replace(LINE_BREAK_BEFORE_KEY, ';'), 'WIFI:');
+  const fields = readEscapedFields(normalizeSeparators(text), 'WIFI:');
   const ssid = fields && getExactValue(fields, 'S');
   if (!ssid) {
     return null;
