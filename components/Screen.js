@@ -4,6 +4,7 @@ import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from 're
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '../constants/tokens';
 import { useTheme } from '../contexts/ThemeContext';
+import { DoubleTapBarrier } from './DoubleTapBarrier';
 import { ScreenToast } from './overlays/ScreenToast';
 
 /**
@@ -55,7 +56,12 @@ export function Screen({
           )}
           <ScreenToast position={{ bottom: contentInset + SPACING.md }} />
         </View>
-        {footer && <View style={styles.footer}>{footer}</View>}
+        {footer && (
+          <View style={styles.footer}>
+            {footer}
+            <DoubleTapBarrier />
+          </View>
+        )}
         {bottomBar}
       </View>
     </KeyboardAvoidingView>

@@ -3,6 +3,7 @@ import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DURATIONS_MS, SPACING } from '../../constants/tokens';
 import { useTheme } from '../../contexts/ThemeContext';
+import { DoubleTapBarrier } from '../DoubleTapBarrier';
 import { Toast } from './Toast';
 
 /** The backdrop of a Dialog or a Sheet. Screen readers leave through the modal's own button. */
@@ -30,6 +31,7 @@ export function ModalFrame({ title, justifyContent, onDismiss, children }) {
       >
         {children}
       </KeyboardAvoidingView>
+      <DoubleTapBarrier />
       <Toast position={{ top: insets.top + SPACING.sm }} />
     </Animated.View>
   );
