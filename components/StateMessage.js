@@ -4,12 +4,15 @@ import { useAnnouncement } from '../hooks/useAnnouncement';
 import { AppText } from './AppText';
 import { IconTile } from './IconTile';
 
-/** An empty or error state that fills its parent. `children` are the buttons that lead on. */
-export function StateMessage({ icon, tone = 'accent', title, message, children }) {
+/**
+ * An empty or error state that fills its parent. `illustration` replaces the icon, and `children`
+ * are the buttons that lead on.
+ */
+export function StateMessage({ icon, tone = 'accent', illustration, title, message, children }) {
   useAnnouncement(title);
   return (
     <View style={styles.container}>
-      <IconTile icon={icon} tone={tone} size={84} />
+      {illustration ?? <IconTile icon={icon} tone={tone} size={84} />}
       <View aria-live="polite" style={styles.texts}>
         <AppText role="heading" variant="subtitle" isCentered>
           {title}

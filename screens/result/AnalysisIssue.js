@@ -4,16 +4,23 @@ import { Notice } from '../../components/Notice';
 import { StateMessage } from '../../components/StateMessage';
 import { ScanStatus } from '../../constants/scans';
 import { useStores } from '../../contexts/StoresContext';
+import { useGoBack } from '../../hooks/useGoBack';
+import { PendingPhoto } from './PendingPhoto';
 import { useAnalysisIssue } from './useAnalysisIssue';
 
 /** For a scan without a result. */
 export function AnalysisIssueState({ scan }) {
+  const { t } = useTranslation();
+  const goBack = useGoBack();
   const { icon, tone, title, message, actions } = useAnalysisIssue(scan);
+  const isPhotoShown = tone !== 'error' && scan.imageUris.length > 0;
+  const photo = isPhotoShown ? <PendingPhoto scan={scan} icon={icon} tone={tone} /> : null;
   return (
-    <StateMessage icon={icon} tone={tone} title={title} message={message}>
+    <StateMessage icon={icon} tone={tone} illustration={photo} title={title} message={message}>
       {actions.map((action, index) => (
         <Button key={action.label} variant={index === 0 ? 'primary' : 'outline'} {...action} />
       ))}
+      {actions.length === 0 && <Button label={t('common.done')} onPress={goBack} />}
     </StateMessage>
   );
 }
@@ -34,7 +41,7 @@ export function AnalysisIssueNotice({ scan }) {
       tone={tone}
       title={key === 'offline' ? t('common.offline') : title}
       message={t('result.previousResultKept')}
-      actions={[actions[0], dismissAction]}
+      actions={[...actions.slice(0, 1), dismissAction]}
     />
   );
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ErrorCode } from '../../functions/shared/errorCodes';
 import { useAccount } from '../../hooks/useAccount';
 import { useDateFormats } from '../../hooks/useDateFormats';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { useScanActions } from './useScanActions';
 
 const ISSUE_KEYS = {
@@ -46,10 +47,13 @@ export function useAnalysisIssue(scan) {
   const router = useRouter();
   const { account, isPremium } = useAccount();
   const { formatTime } = useDateFormats();
+  const isOnline = useIsOnline();
   const { reanalyzeScan } = useScanActions(scan);
 
   const key = getIssueKey(scan.errorCode, isPremium);
-  const { icon, tone, actionKeys } = ISSUES[key];
+  const { icon, tone } = ISSUES[key];
+  // The draft queue starts the analysis on reconnection; until then a button could do nothing.
+  const actionKeys = key === 'offline' && !isOnline ? [] : ISSUES[key].actionKeys;
   const handlers = {
     analyze: reanalyzeScan,
     retry: reanalyzeScan,

@@ -4,8 +4,7 @@ import { createAnalysisResult } from '../../support/analysisResults';
 import { createFakeServices } from '../../support/createFakeServices';
 import { advanceTimers, renderApp } from '../../support/renderApp';
 import { seedScan } from '../../support/seedScan';
-
-const pressButton = (name) => userEvent.press(screen.getByRole('button', { name }));
+import { pressButton } from '../../support/userActions';
 
 async function renderResult(fields, services = createFakeServices()) {
   const { id } = await seedScan(services, { mode: 'food', ...fields });
@@ -100,6 +99,16 @@ test('offers Analyze after Cancel', async () => {
   await pressButton('Cancel');
 
   expect(screen.getByRole('button', { name: 'Analyze' })).toBeOnTheScreen();
+});
+
+test('leaves an offline draft with Done', async () => {
+  const services = createFakeServices();
+  services.connectivity.setOnline(false);
+  await renderResult({ status: 'draft', errorCode: 'NETWORK_UNAVAILABLE' }, services);
+
+  await pressButton('Done');
+
+  expect(screen).toHavePathname('/');
 });
 
 test('shows the timeout after 45 s', async () => {
