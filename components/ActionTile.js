@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { RADII, SIZES, SPACING } from '../constants/tokens';
 import { MAX_BAR_FONT_SCALE, MAX_FONT_SCALE } from '../constants/typography';
 import { useTheme } from '../contexts/ThemeContext';
@@ -7,9 +7,14 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
+/** In a narrower window, or with larger text, each tile is as wide as its label needs. */
+const MIN_EQUAL_TILES_WINDOW_WIDTH = 360;
+
 /** A secondary action: an icon above a short label. `isInBar` makes it compact, for a toolbar. */
 export function ActionTile({ icon, label, isInBar, ...touchableProps }) {
   const { colors } = useTheme();
+  const { width, fontScale } = useWindowDimensions();
+  const isEqualWidth = width / fontScale >= MIN_EQUAL_TILES_WINDOW_WIDTH;
   const isHalfWidth = useIsLargeType() && !isInBar;
   return (
     <Touchable
@@ -17,6 +22,7 @@ export function ActionTile({ icon, label, isInBar, ...touchableProps }) {
       style={[
         styles.tile,
         isInBar && styles.compact,
+        isEqualWidth && styles.equalWidth,
         isHalfWidth && styles.halfWidth,
         { backgroundColor: colors.control },
       ]}
@@ -48,7 +54,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.xs,
-    paddingHorizontal: SPACING.xs,
+    paddingHorizontal: 2,
     paddingVertical: SPACING.sm,
     borderRadius: RADII.control,
   },
@@ -57,8 +63,8 @@ const styles = StyleSheet.create({
     minWidth: 54,
     minHeight: SIZES.button,
     gap: 2,
-    paddingHorizontal: 2,
     paddingVertical: SPACING.xs,
   },
+  equalWidth: { flexBasis: 0 },
   halfWidth: { minWidth: '45%' },
 });

@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { useGoBack } from '../hooks/useGoBack';
 import { Button } from './Button';
 import { Screen } from './Screen';
 import { ScreenHeader } from './ScreenHeader';
-import { Spinner } from './Spinner';
+import { ScreenSpinner } from './Spinner';
 import { StateMessage } from './StateMessage';
 
 /** For a route whose record is not in `store`: a spinner until it is loaded, then the message. */
@@ -21,12 +20,8 @@ export function MissingRecordScreen({ store, title, message }) {
           <Button label={t('common.goBack')} onPress={goBack} />
         </StateMessage>
       ) : (
-        <Spinner size="large" style={styles.spinner} />
+        <ScreenSpinner />
       )}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  spinner: { flex: 1 },
-});

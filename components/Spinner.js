@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useTheme } from '../contexts/ThemeContext';
 
 export function Spinner({ color = 'accentText', size = 'small', style }) {
@@ -14,3 +14,12 @@ export function Spinner({ color = 'accentText', size = 'small', style }) {
     />
   );
 }
+
+/** Fills a screen whose data is not loaded yet. */
+export function ScreenSpinner() {
+  return <Spinner size="large" style={styles.fill} />;
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+});

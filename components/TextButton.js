@@ -20,7 +20,7 @@ const styles = StyleSheet.create({
     minHeight: SIZES.touchTarget,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: SPACING.xs,
+    padding: SPACING.xs,
     borderRadius: RADII.badge,
   },
 });

@@ -6,7 +6,7 @@ import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { Section } from '../../components/Section';
-import { Spinner } from '../../components/Spinner';
+import { ScreenSpinner } from '../../components/Spinner';
 import { StateMessage } from '../../components/StateMessage';
 import { SPACING } from '../../constants/tokens';
 import { useStores } from '../../contexts/StoresContext';
@@ -68,11 +68,7 @@ export function CollectedCodesScreen() {
   }
 
   if (!isLoaded || collectedScans.length === 0) {
-    return (
-      <Screen header={header}>
-        {isLoaded ? <EmptyCollection /> : <Spinner size="large" style={styles.spinner} />}
-      </Screen>
-    );
+    return <Screen header={header}>{isLoaded ? <EmptyCollection /> : <ScreenSpinner />}</Screen>;
   }
   return (
     <Screen
@@ -97,5 +93,4 @@ export function CollectedCodesScreen() {
 
 const styles = StyleSheet.create({
   list: { gap: SPACING.sm, paddingHorizontal: SPACING.screen, paddingBottom: SPACING.screen },
-  spinner: { flex: 1 },
 });

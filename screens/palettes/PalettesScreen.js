@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
-import { Spinner } from '../../components/Spinner';
+import { ScreenSpinner } from '../../components/Spinner';
 import { StateMessage } from '../../components/StateMessage';
 import { SPACING } from '../../constants/tokens';
 import { useStores } from '../../contexts/StoresContext';
@@ -33,7 +33,7 @@ export function PalettesScreen() {
   if (!isLoaded) {
     return (
       <Screen header={header}>
-        <Spinner size="large" style={styles.spinner} />
+        <ScreenSpinner />
       </Screen>
     );
   }
@@ -64,5 +64,4 @@ export function PalettesScreen() {
 
 const styles = StyleSheet.create({
   list: { gap: SPACING.md, paddingHorizontal: SPACING.screen, paddingVertical: SPACING.xs },
-  spinner: { flex: 1 },
 });

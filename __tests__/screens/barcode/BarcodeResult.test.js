@@ -1,10 +1,11 @@
 import { setStringAsync } from 'expo-clipboard';
-import { screen, userEvent } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 import { URL as PhoneUrl } from 'expo/src/winter/url';
 import links from '../../../locales/en/links.json';
 import { seedBarcodeScan } from '../../support/barcodes';
 import { createFakeServices } from '../../support/createFakeServices';
 import { renderApp } from '../../support/renderApp';
+import { pressButton } from '../../support/userActions';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
 
@@ -18,10 +19,6 @@ async function openResult(rawValue, format) {
 }
 
 /** A dialog's button comes after the screen's button of the same name. */
-function pressButton(name) {
-  return userEvent.press(screen.getAllByRole('button', { name }).at(-1));
-}
-
 beforeAll(() => {
   global.URL = PhoneUrl;
 });

@@ -1,16 +1,13 @@
-import { screen, userEvent } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 import { listRawValues, seedBarcodeScan } from '../../support/barcodes';
 import { createFakeServices } from '../../support/createFakeServices';
 import { renderApp } from '../../support/renderApp';
+import { pressButton } from '../../support/userActions';
 
 async function openCollection(count) {
   const services = createFakeServices();
   await seedBarcodeScan(services, { rawValue: 'Bolt', collection: { count, lastScannedAt: 0 } });
   return renderApp({ url: '/collected-codes', services });
-}
-
-function pressButton(name) {
-  return userEvent.press(screen.getByRole('button', { name }));
 }
 
 test.each([
