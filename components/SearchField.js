@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { MAX_BAR_FONT_SCALE } from '../constants/typography';
 import { IconButton } from './IconButton';
 import { TextField } from './TextField';
 
@@ -23,6 +24,7 @@ export function SearchField({ label, value, onChangeText, ...fieldProps }) {
       onChangeText={onChangeText}
       autoCapitalize="none"
       autoCorrect={false}
+      maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
       enterKeyHint="search"
       trailing={value !== '' && clearButton}
       {...fieldProps}

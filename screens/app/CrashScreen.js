@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../components/Button';
 import { StateMessage } from '../../components/StateMessage';
 import { useServices } from '../../contexts/ServicesContext';
@@ -11,6 +12,7 @@ export function CrashScreen({ error, retry }) {
   const { t } = useTranslation();
   const { crashReporter } = useServices();
   const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
 
   useEffect(() => {
     crashReporter.reportError(error);
@@ -19,7 +21,10 @@ export function CrashScreen({ error, retry }) {
   return (
     <ScrollView
       style={{ backgroundColor: colors.background }}
-      contentContainerStyle={styles.content}
+      contentContainerStyle={[
+        styles.content,
+        { paddingTop: insets.top, paddingBottom: insets.bottom },
+      ]}
     >
       <StateMessage
         icon="construct-outline"

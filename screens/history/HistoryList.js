@@ -4,6 +4,7 @@ import { SPACING } from '../../constants/tokens';
 import { getDayStart } from '../../utils/formatDates';
 import { HistoryRow } from './HistoryRow';
 import { HistorySkeleton } from './HistorySkeleton';
+import { UnreadableNotice } from './UnreadableNotice';
 
 const getScanId = (scan) => scan.id;
 
@@ -35,6 +36,7 @@ export function HistoryList({ scans, words, selection, isPending, emptyState }) 
       data={scans}
       keyExtractor={getScanId}
       renderItem={renderRow}
+      ListHeaderComponent={UnreadableNotice}
       ListEmptyComponent={isPending ? null : emptyState}
       ListFooterComponent={isPending ? HistorySkeleton : null}
       initialNumToRender={12}

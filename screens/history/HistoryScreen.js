@@ -1,8 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
-import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
 import { SPACING } from '../../constants/tokens';
@@ -18,7 +16,6 @@ import { useSelection } from './useSelection';
 export function HistoryScreen() {
   const { t } = useTranslation();
   const { scans } = useStores();
-  const unreadableCount = useStore(scans, (state) => state.unreadableCount);
   const [query, setQuery] = useState('');
   const [filters, setFilters] = useState(NO_FILTERS);
   const { visibleScans, words, isPending, hasScans } = useFilteredScans(query, filters);
@@ -52,22 +49,16 @@ export function HistoryScreen() {
         )
       }
     >
-      <View style={styles.controls}>
-        {unreadableCount > 0 && (
-          <Notice
-            icon="warning-outline"
-            message={t('history.unreadable', { count: unreadableCount })}
-          />
-        )}
-        {hasScans && (
+      {hasScans && (
+        <View style={styles.search}>
           <SearchField
             label={t('history.search')}
             fill="card"
             value={query}
             onChangeText={setQuery}
           />
-        )}
-      </View>
+        </View>
+      )}
       {hasScans && <HistoryFilters filters={filters} onChange={setFilters} />}
       <HistoryList
         scans={visibleScans}
@@ -81,5 +72,5 @@ export function HistoryScreen() {
 }
 
 const styles = StyleSheet.create({
-  controls: { gap: SPACING.sm, paddingHorizontal: SPACING.screen, paddingTop: SPACING.xs },
+  search: { paddingHorizontal: SPACING.screen, paddingTop: SPACING.xs },
 });
