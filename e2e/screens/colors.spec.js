@@ -8,6 +8,7 @@ import {
   test,
 } from '../support/index.js';
 import { pressButton } from '../support/signIn.js';
+import { holdToasts } from '../support/stalls.js';
 
 const PALETTES = {
   'Warm kitchen': ['#D8432F', '#F2A65A', '#FAEDC8', '#68893F', '#452B1C'],
@@ -94,6 +95,7 @@ test('palettes', async ({ page }) => {
   await captureState(page, 'palettes-list');
   await page.getByRole('button', { name: /^Garden/ }).click();
   await captureState(page, 'palette-empty');
+  await holdToasts(page);
   await pressButton(page, 'Delete palette');
   await captureState(page, 'palette-deleted');
 });

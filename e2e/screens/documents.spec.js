@@ -8,6 +8,7 @@ import {
 } from '../support/documents.js';
 import { captureState, expect, openApp, reloadApp, test } from '../support/index.js';
 import { pressButton } from '../support/signIn.js';
+import { stallFiles } from '../support/stalls.js';
 
 test('document camera', async ({ page }) => {
   await openApp(page, DOCUMENT_CAMERA_ROUTE);
@@ -20,6 +21,9 @@ test('document camera', async ({ page }) => {
   await reloadApp(page);
   await expect(page.getByRole('button', { name: 'Resume' })).toBeVisible();
   await captureState(page, 'document-camera-resume');
+
+  await pressButton(page, 'Close');
+  await captureState(page, 'home-resume');
 });
 
 test('document at the page limit', async ({ page }) => {
@@ -67,10 +71,7 @@ test('crop pages', async ({ page }) => {
   await captureState(page, 'crop-discard');
   await pressButton(page, 'Cancel');
 
-  // A write that never ends holds the save on its first page.
-  await page.evaluate(() => {
-    window.kenletDev.services.files.writeFile = () => new Promise(() => {});
-  });
+  await stallFiles(page, 'writeFile');
   await pressButton(page, 'Save PDF');
   await expect(page.getByText('Saving your PDF')).toBeVisible();
   await captureState(page, 'crop-saving');

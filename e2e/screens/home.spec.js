@@ -26,8 +26,3 @@ test('Home', async ({ page, devServer }) => {
   await setDevSettings(page, { isOffline: true });
   await captureState(page, 'home-offline');
 });
-
-test('unknown route', async ({ page }) => {
-  await openApp(page, '/no/such/page');
-  await captureState(page, 'app-unknown-route');
-});

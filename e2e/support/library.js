@@ -31,9 +31,12 @@ export async function swipeRow(page, row) {
   await page.mouse.up();
 }
 
-/** Makes the `files` service's `methodName` never finish, which keeps a progress dialog open. */
-export function stallFiles(page, methodName) {
-  return page.evaluate((name) => {
-    window.kenletDev.services.files[name] = () => new Promise(() => {});
-  }, methodName);
+/** Stores `records`, as `{ createdAt, id, ...fields }`, for the next launch. */
+export function storeScanRecords(page, records) {
+  return page.evaluate(async (scans) => {
+    for (const scan of scans) {
+      const key = `scan:${String(scan.createdAt).padStart(15, '0')}:${scan.id}`;
+      await window.kenletDev.services.keyValueStorage.setItem(key, JSON.stringify(scan));
+    }
+  }, records);
 }

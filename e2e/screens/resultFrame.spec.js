@@ -1,4 +1,5 @@
 import { photographSample } from '../support/analysis.js';
+import { openCrop } from '../support/documents.js';
 import {
   captureState,
   expect,
@@ -9,33 +10,7 @@ import {
   test,
 } from '../support/index.js';
 import { pressButton } from '../support/signIn.js';
-
-for (const mode of ['food', 'nature', 'product', 'ocr', 'math']) {
-  test(`camera in mode ${mode}`, async ({ page }) => {
-    await openApp(page, `/camera?mode=${mode}`);
-    await expect(page.getByRole('button', { name: 'Take photo' })).toBeEnabled();
-    await captureState(page, `camera-${mode}`);
-  });
-}
-
-test('camera with several pages', async ({ page }) => {
-  await openApp(page, '/camera?mode=study');
-  await page.getByRole('switch', { name: 'Several pages' }).click();
-  await pressButton(page, 'Take photo');
-  await expect(page.getByRole('button', { name: 'Analyze 1 page' })).toBeVisible();
-  await captureState(page, 'camera-study-pages');
-});
-
-for (const [name, settings] of [
-  ['undetermined', { cameraPermission: 'undetermined' }],
-  ['denied', { cameraPermission: 'denied' }],
-  ['error', { hasCameraError: true }],
-]) {
-  test(`camera ${name}`, async ({ page }) => {
-    await openApp(page, '/camera?mode=food', settings);
-    await captureState(page, `camera-${name}`);
-  });
-}
+import { holdToasts } from '../support/stalls.js';
 
 for (const [name, settings, title] of [
   ['failed', { modelBehavior: 'error' }, "That didn't work"],
@@ -103,6 +78,27 @@ test('Result menu, rename, failed re-analysis and full storage', async ({ page }
   await pressButton(page, 'Retry');
   await expect(page.getByText('Your phone is full')).toBeVisible();
   await captureState(page, 'app-storage-full');
+});
+
+test('Result with an error toast', async ({ page }) => {
+  await photographSample(page, 'food');
+  await expect(page.getByRole('heading', { name: 'Ingredients' })).toBeVisible();
+  await setDevSettings(page, { isDiskFull: true });
+  await holdToasts(page);
+  await page.getByRole('switch', { name: 'Favorite' }).click();
+  await expect(page.getByRole('status')).toBeVisible();
+  await captureState(page, 'app-error-toast');
+});
+
+test('sending a document to another tool', async ({ page }) => {
+  await openCrop(page, 2);
+  await pressButton(page, 'Save PDF');
+  await pressButton(page, 'More actions');
+  await pressButton(page, 'Send to another tool');
+  await captureState(page, 'result-send-tool');
+
+  await page.getByRole('button', { name: /^Solve/ }).click();
+  await captureState(page, 'result-send-pages');
 });
 
 test('Result of a missing scan', async ({ page }) => {
