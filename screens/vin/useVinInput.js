@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../contexts/ServicesContext';
-import { parseVin, VIN_LENGTH, VinError } from '../../functions/shared/parseVin';
+import { normalizeVin, parseVin, VIN_LENGTH, VinError } from '../../functions/shared/parseVin';
 import { getVinErrorMessage } from './getVinErrorMessage';
 
 /** A VIN copied from a listing often carries its label. No VIN starts so, since none has an I. */
@@ -32,7 +32,7 @@ export function useVinInput(initialText) {
     characterCount,
     validVin: parsedVin.error ? null : parsedVin,
     errorMessage: parsedVin.error && !isIncomplete ? getVinErrorMessage(parsedVin, t) : null,
-    hasTypedText: text !== '' && text !== initialText,
+    hasTypedText: characterCount > 0 && parsedVin.vin !== normalizeVin(initialText),
     changeText,
     finishEditing: () => setIsEditing(false),
   };
