@@ -3,6 +3,7 @@ import { GRADE_COOLDOWN_MS } from '../../../screens/flashcards/usePracticeSessio
 import { createFlashcards } from '../../../utils/flashcards/createFlashcards';
 import { createFakeServices } from '../../support/createFakeServices';
 import { fillField, pressButton } from '../../support/userActions';
+import { rejectNextWrite } from '../../support/rejectNextWrite';
 import { advanceTimers, renderApp } from '../../support/renderApp';
 import { seedScan } from '../../support/seedScan';
 
@@ -67,6 +68,15 @@ describe('practice', () => {
     await pressButtons('Knew it', 'Again');
 
     expect(getCards().map((card) => card.lastOutcome)).toEqual(['knew', 'again', 'none']);
+  });
+
+  test('says so when an outcome cannot be saved', async () => {
+    const { services } = await renderFlashcards();
+    rejectNextWrite(services);
+
+    await pressButtons('Knew it');
+
+    expect(screen.getByText(/out of space/)).toBeOnTheScreen();
   });
 
   test('restarts only the missed cards', async () => {
@@ -160,6 +170,17 @@ describe('editing', () => {
     await pressButtons('Save');
 
     expect(getCards()[0]).toMatchObject({ question: 'What is ATP?', answer: 'A1' });
+  });
+
+  test('keeps the typed question when it cannot be saved', async () => {
+    const { services } = await renderFlashcards();
+    await pressButtons('Edit card');
+    fillField('Question', 'What is ATP?');
+    rejectNextWrite(services);
+
+    await pressButtons('Save');
+
+    expect(screen.getByLabelText('Question')).toHaveDisplayValue('What is ATP?');
   });
 
   test('refuses an empty answer', async () => {

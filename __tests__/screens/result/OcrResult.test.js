@@ -5,6 +5,7 @@ import { MAX_TRANSLATION_CHARACTERS } from '../../../functions/shared/limits';
 import { AppError } from '../../../utils/AppError';
 import { fillField, pressButton } from '../../support/userActions';
 import { readSharedFiles } from '../../support/readSharedFiles';
+import { rejectNextWrite } from '../../support/rejectNextWrite';
 import { renderAiResult } from '../../support/renderAiResult';
 import { advanceTimers, renderApp } from '../../support/renderApp';
 
@@ -17,12 +18,6 @@ async function chooseLanguage(name) {
   await pressButton(/^Translate into/);
   fireEvent.press(screen.getByRole('radio', { name }));
   await advanceTimers();
-}
-
-function rejectNextWrite({ keyValueStorage }) {
-  jest
-    .spyOn(keyValueStorage, 'setItem')
-    .mockRejectedValueOnce(new AppError(ErrorCode.STORAGE_FULL));
 }
 
 describe('editing', () => {
@@ -84,6 +79,18 @@ describe('translation', () => {
     await editText('Closed');
 
     expect(screen.getByRole('button', { name: 'Translate into Spanish' })).toBeOnTheScreen();
+  });
+
+  test('sends one request on a double tap', async () => {
+    const { services } = await renderAiResult('ocr');
+    services.backend.translate.mockReturnValue(new Promise(() => {}));
+    const button = screen.getByRole('button', { name: 'Translate' });
+
+    await act(async () => fireEvent.press(button));
+    await act(async () => fireEvent.press(button));
+    await advanceTimers();
+
+    expect(services.backend.translate).toHaveBeenCalledTimes(1);
   });
 
   test('remembers the language after a restart', async () => {

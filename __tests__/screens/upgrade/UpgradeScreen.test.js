@@ -1,4 +1,4 @@
-import { screen } from 'expo-router/testing-library';
+import { fireEvent, screen } from 'expo-router/testing-library';
 import { ErrorCode } from '../../../functions/shared/errorCodes';
 import { AppError } from '../../../utils/AppError';
 import {
@@ -65,6 +65,17 @@ test.each([
   await pressButton(SUBSCRIBE);
 
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+test('makes one purchase on a double tap', async () => {
+  const { billing } = await renderUpgrade();
+  const button = screen.getByRole('button', { name: SUBSCRIBE });
+
+  fireEvent.press(button);
+  fireEvent.press(button);
+  await advanceTimers();
+
+  expect(billing.buy).toHaveBeenCalledTimes(1);
 });
 
 test('blocks a second payment while the receipt is unconfirmed', async () => {
