@@ -52,6 +52,15 @@ test('Data deletion', async ({ page, devServer }) => {
   await captureState(page, 'account-deletion-done');
 });
 
+test('Data deletion before the server replies', async ({ page }) => {
+  await page.route('**/requestDeletion', () => {});
+  await openApp(page, '/account');
+  await pressButton(page, 'Request data deletion');
+  await pressButton(page, 'Delete my data');
+  await page.getByText('Deleting your data', { exact: true }).waitFor();
+  await captureState(page, 'account-deletion-submitting');
+});
+
 for (const name of ['privacy', 'terms']) {
   test(`Legal text: ${name}`, async ({ page }) => {
     await openApp(page, `/${name}`);

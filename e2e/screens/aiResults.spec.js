@@ -1,12 +1,13 @@
 import { SAMPLE_VIN } from '../../dev/samples/sampleContent.js';
-import { chooseTargetLanguage, photographSample } from '../support/analysis.js';
-import { captureState, openApp, setDevSettings, test } from '../support/index.js';
+import { chooseTargetLanguage, interceptResults, photographSample } from '../support/analysis.js';
+import {
+  captureState,
+  captureStateAtText,
+  openApp,
+  setDevSettings,
+  test,
+} from '../support/index.js';
 import { pressButton } from '../support/signIn.js';
-
-async function captureAtText(page, text, stateName) {
-  await page.getByText(text).filter({ visible: true }).first().scrollIntoViewIfNeeded();
-  await captureState(page, stateName);
-}
 
 test('Food', async ({ page }) => {
   await photographSample(page, 'food');
@@ -16,31 +17,36 @@ test('Food', async ({ page }) => {
 
 test('Nature', async ({ page }) => {
   await photographSample(page, 'nature');
-  await captureAtText(page, 'Do not eat', 'result-nature');
+  await captureStateAtText(page, 'result-nature', 'Do not eat');
+});
+
+test('A guess', async ({ page }) => {
+  await photographSample(page, 'nature', { modelBehavior: 'lowConfidence' });
+  await captureStateAtText(page, 'result-low-confidence', /^Guess/);
 });
 
 test('Product', async ({ page }) => {
   await photographSample(page, 'product');
-  await captureAtText(page, '% match', 'result-product');
+  await captureStateAtText(page, 'result-product', '% match');
 });
 
 test('Vehicle from a photo', async ({ page }) => {
   await photographSample(page, 'vehicle');
-  await captureAtText(page, '% match', 'result-vehicle');
+  await captureStateAtText(page, 'result-vehicle', '% match');
 });
 
 test('Vehicle without the model', async ({ page }) => {
   await openApp(page, `/vin?vin=${SAMPLE_VIN}`, { modelBehavior: 'error' });
   await pressButton(page, 'Decode VIN');
-  await captureAtText(page, 'From NHTSA vPIC', 'result-vehicle-facts-only');
+  await captureStateAtText(page, 'result-vehicle-facts-only', 'Re-analyze');
 });
 
 test('VIN entry', async ({ page }) => {
   await openApp(page, '/camera?mode=vehicle');
-  await captureAtText(page, 'its VIN plate', 'camera-vehicle');
+  await captureStateAtText(page, 'camera-vehicle', 'its VIN plate');
 
   await pressButton(page, 'Enter a VIN');
-  await captureAtText(page, 'Where to find it', 'vin-empty');
+  await captureStateAtText(page, 'vin-empty', 'Where to find it');
 
   const field = page.getByRole('textbox', { name: 'VIN' });
   await field.fill('1HGCM82633A00435Q');
@@ -54,18 +60,18 @@ test('VIN entry', async ({ page }) => {
 
   await setDevSettings(page, { modelBehavior: 'hang' });
   await pressButton(page, 'Decode VIN');
-  await captureAtText(page, 'Cancel', 'vin-decoding');
+  await captureStateAtText(page, 'vin-decoding', 'Cancel');
 });
 
 test('Vehicle from a VIN', async ({ page }) => {
   await openApp(page, `/vin?vin=${SAMPLE_VIN}`);
   await pressButton(page, 'Decode VIN');
-  await captureAtText(page, 'From NHTSA vPIC', 'result-vehicle-vin');
+  await captureStateAtText(page, 'result-vehicle-vin', 'From NHTSA vPIC');
 });
 
 test('Math', async ({ page }) => {
   await photographSample(page, 'math');
-  await captureAtText(page, 'The idea', 'result-math');
+  await captureStateAtText(page, 'result-math', 'The idea');
 
   await pressButton(page, 'Edit the problem');
   await page
@@ -75,7 +81,7 @@ test('Math', async ({ page }) => {
 
   await setDevSettings(page, { modelBehavior: 'wrongMath' });
   await pressButton(page, 'Solve again');
-  await captureAtText(page, 'Check failed', 'result-math-failed-check');
+  await captureStateAtText(page, 'result-math-failed-check', 'Check failed');
 });
 
 test('Text', async ({ page }) => {
@@ -91,7 +97,7 @@ test('Text', async ({ page }) => {
 
   await chooseTargetLanguage(page, 'English');
   await pressButton(page, 'Translate');
-  await captureAtText(page, 'already in that language', 'translation-refused');
+  await captureStateAtText(page, 'translation-refused', 'already in that language');
 });
 
 test('Translation', async ({ page }) => {
@@ -99,19 +105,53 @@ test('Translation', async ({ page }) => {
   await page.getByRole('textbox', { name: 'Recognized text' }).waitFor();
   await setDevSettings(page, { modelBehavior: 'hang' });
   await pressButton(page, 'Translate');
-  await captureAtText(page, 'Cancel', 'translation-translating');
+  await captureStateAtText(page, 'translation-translating', 'Cancel');
 });
 
 test('Translated text', async ({ page }) => {
   await photographSample(page, 'ocr');
   await pressButton(page, 'Translate');
-  await captureAtText(page, 'El jardín del faro', 'translation-translated');
+  await captureStateAtText(page, 'translation-translated', 'El jardín del faro');
 
   await setDevSettings(page, { isDiskFull: true });
   await page.getByRole('textbox', { name: 'Recognized text' }).fill('The garden is closed today.');
-  await captureAtText(page, 'Save again', 'result-text-not-saved');
+  await captureStateAtText(page, 'result-text-not-saved', 'Save again');
 
   await setDevSettings(page, { isDiskFull: false });
   await pressButton(page, 'Save again');
-  await captureAtText(page, 'El jardín del faro', 'translation-stale');
+  await captureStateAtText(page, 'translation-stale', 'El jardín del faro');
+});
+
+test('A right-to-left translation', async ({ page }) => {
+  await interceptResults(page, 'translate', (result) => {
+    result.translatedText =
+      'حديقة المنارة\n\nكل صباح، كان الحارس يصعد التل (200 متر) ليسقي الحديقة.';
+  });
+  await photographSample(page, 'ocr');
+  await chooseTargetLanguage(page, 'Arabic');
+  await pressButton(page, 'Translate');
+  await captureStateAtText(page, 'translation-right-to-left', 'حديقة المنارة');
+});
+
+test('Vehicle with long fields', async ({ page }) => {
+  const longText = 'Twin-turbocharged Hochleistungsbenzindirekteinspritzer with mild hybrid drive';
+  await interceptResults(page, 'analyze', (result) => {
+    result.label = longText;
+    result.payload.specs = [
+      { key: 'Engine', value: longText },
+      { key: longText, value: '5' },
+    ];
+    Object.assign(result.payload, { history: [], parts: [longText] });
+  });
+  await photographSample(page, 'vehicle');
+  await captureStateAtText(page, 'result-vehicle-long-fields', '% match');
+});
+
+test('Nature with empty fields', async ({ page }) => {
+  await interceptResults(page, 'analyze', (result) => {
+    result.summary = '';
+    result.payload = { scientificName: '', category: '', facts: [], lookAlikes: [] };
+  });
+  await photographSample(page, 'nature');
+  await captureStateAtText(page, 'result-nature-empty-fields', 'Do not eat');
 });

@@ -1,5 +1,5 @@
 import { STUDY_SAMPLE } from '../../dev/samples/sampleContent.js';
-import { gradeCards, photographSample } from '../support/analysis.js';
+import { gradeCards, interceptResults, photographSample } from '../support/analysis.js';
 import { captureState, test } from '../support/index.js';
 import { pressButton } from '../support/signIn.js';
 
@@ -51,12 +51,8 @@ test('Study and its flashcards', async ({ page }) => {
 });
 
 test('Study with every Markdown element and an emptied deck', async ({ page }) => {
-  await page.route('**/analyze', async (route) => {
-    const response = await route.fetch();
-    const json = await response.json();
-    const { payload } = json.result.result;
+  await interceptResults(page, 'analyze', ({ payload }) => {
     Object.assign(payload, { guide: RICH_GUIDE, flashcards: payload.flashcards.slice(0, 1) });
-    await route.fulfill({ response, json });
   });
   await photographSample(page, 'study');
   await page.getByRole('heading', { name: 'Energy' }).waitFor();

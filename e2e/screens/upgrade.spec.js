@@ -1,5 +1,5 @@
 import {
-  captureState,
+  captureStateAtText,
   openApp,
   reloadApp,
   setDevSettings,
@@ -10,42 +10,52 @@ import { pressButton } from '../support/signIn.js';
 
 const SUBSCRIBE = 'Subscribe · $4.99 a month';
 
-async function captureWithText(page, text, stateName) {
-  await page.getByText(text).waitFor();
-  await captureState(page, stateName);
-}
-
 test('Upgrade from the offer to Premium', async ({ page, devServer }) => {
   await openApp(page, '/upgrade?reason=limit');
-  await captureWithText(page, '$4.99 a month', 'upgrade-signed-out');
+  await captureStateAtText(page, 'upgrade-signed-out', '$4.99 a month');
 
   await signInAsNewUser(page, devServer, { usedToday: 10 });
-  await captureWithText(page, SUBSCRIBE, 'upgrade-offer');
+  await captureStateAtText(page, 'upgrade-offer', SUBSCRIBE);
 
   await pressButton(page, 'Restore purchase');
-  await captureWithText(page, 'Nothing to restore', 'upgrade-nothing-to-restore');
+  await captureStateAtText(page, 'upgrade-nothing-to-restore', 'Nothing to restore');
 
   await setDevSettings(page, { storeBehavior: 'refuse' });
   await pressButton(page, SUBSCRIBE);
-  await captureWithText(page, "The purchase didn't go through", 'upgrade-refused');
+  await captureStateAtText(page, 'upgrade-refused', "The purchase didn't go through");
 
   await setDevSettings(page, { storeBehavior: 'delay' });
   await pressButton(page, SUBSCRIBE);
-  await captureWithText(page, 'Purchase pending', 'upgrade-pending');
+  await captureStateAtText(page, 'upgrade-pending', 'Purchase pending');
 
   await setDevSettings(page, { storeBehavior: 'normal' });
-  await captureWithText(page, 'Welcome to Premium', 'upgrade-succeeded');
+  await captureStateAtText(page, 'upgrade-succeeded', 'Welcome to Premium');
 
   await reloadApp(page);
-  await captureWithText(page, 'You have Premium', 'upgrade-already-premium');
+  await captureStateAtText(page, 'upgrade-already-premium', 'You have Premium');
 });
 
-test('Upgrade without a store', async ({ page }) => {
+test('Upgrade while the server has not confirmed the receipt', async ({ page, devServer }) => {
+  await page.route('**/verifyPurchase', (route) =>
+    route.fulfill({ status: 503, headers: { 'Access-Control-Allow-Origin': '*' } }),
+  );
+  await openApp(page, '/upgrade');
+  await signInAsNewUser(page, devServer);
+  await pressButton(page, SUBSCRIBE);
+  await captureStateAtText(page, 'upgrade-confirming', 'Confirming your purchase');
+});
+
+test('Upgrade in a build without billing', async ({ page }) => {
+  await openApp(page, '/upgrade', { storeBehavior: 'missing' });
+  await captureStateAtText(page, 'upgrade-no-billing', "isn't available in this version");
+});
+
+test('Upgrade while the store is unreachable', async ({ page }) => {
   await openApp(page, '/upgrade', { storeBehavior: 'unavailable' });
-  await captureWithText(page, 'Store unavailable', 'upgrade-store-unavailable');
+  await captureStateAtText(page, 'upgrade-store-unavailable', 'Store unavailable');
 });
 
 test('The ad banner on Home', async ({ page }) => {
   await openApp(page);
-  await captureWithText(page, 'Sample banner', 'home-ad-banner');
+  await captureStateAtText(page, 'home-ad-banner', 'Sample banner');
 });

@@ -31,3 +31,13 @@ export async function gradeCards(page, gradeNames) {
   }
   return cardLabels;
 }
+
+/** Lets `editResult` change each result of the callable `callName` before the app receives it. */
+export async function interceptResults(page, callName, editResult) {
+  await page.route(`**/${callName}`, async (route) => {
+    const response = await route.fetch();
+    const json = await response.json();
+    editResult(json.result.result);
+    await route.fulfill({ response, json });
+  });
+}

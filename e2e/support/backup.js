@@ -43,3 +43,28 @@ export async function openBackupWithConflict(page) {
   });
   await openApp(page, '/backup');
 }
+
+/** Opens Backup in an app that never finishes reading its backup entries. */
+export async function openBackupWhileLoading(page) {
+  await page.addInitScript(() => {
+    function blockBackupEntries({ keyValueStorage }) {
+      const { multiGet } = keyValueStorage;
+      keyValueStorage.multiGet = (keys) =>
+        keys.some((key) => key.startsWith('backup:')) ? new Promise(() => {}) : multiGet(keys);
+    }
+    // The preview assigns `kenletDev` before the app first uses its services.
+    Object.defineProperty(window, 'kenletDev', {
+      configurable: true,
+      set(value) {
+        blockBackupEntries(value.services);
+        Object.defineProperty(window, 'kenletDev', { value });
+      },
+    });
+  });
+  await openApp(page, '/backup');
+}
+
+/** Removes every file of the fake media storage, and keeps the records that list them. */
+export function damageBackup(page) {
+  return page.evaluate(() => window.kenletDev.services.files.removePath('fakeMediaStorage'));
+}

@@ -102,3 +102,9 @@ export async function captureState(page, stateName) {
   await writeContactSheet([rows.light, rows.dark], path.join(OUTPUT_DIRECTORY, `${stateName}.png`));
   expect.soft([...new Set(problems)], `accessibility of "${stateName}"`).toEqual([]);
 }
+
+/** Waits for `text`, a string or a RegExp, scrolls it into view and captures the state. */
+export async function captureStateAtText(page, stateName, text) {
+  await page.getByText(text).filter({ visible: true }).first().scrollIntoViewIfNeeded();
+  await captureState(page, stateName);
+}
