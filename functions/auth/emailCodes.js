@@ -2,9 +2,9 @@ import { randomInt, timingSafeEqual } from 'node:crypto';
 import { ServerError } from '../callable/ServerError.js';
 import { getDatabase } from '../firebaseAdmin.js';
 import { computeKeyedHash } from '../rateLimits/computeKeyedHash.js';
+import { runSerially } from '../runSerially.js';
 import { ErrorCode } from '../shared/errorCodes.js';
 import { EMAIL_CODE_DIGIT_COUNT, EMAIL_CODE_LIFETIME_MINUTES } from '../shared/limits.js';
-import { runSerially } from '../users/runSerially.js';
 
 const MAX_ATTEMPT_COUNT = 5;
 const LIFETIME_MS = EMAIL_CODE_LIFETIME_MINUTES * 60 * 1000;

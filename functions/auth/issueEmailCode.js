@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { ServerError } from '../callable/ServerError.js';
-import { consumeRateLimit } from '../rateLimits/consumeRateLimit.js';
+import { consumeRateLimit } from '../rateLimits/rateLimitCounters.js';
 import { ErrorCode } from '../shared/errorCodes.js';
 import { createCodeMessage } from './createCodeMessage.js';
 import { createEmailCode } from './emailCodes.js';

@@ -2,8 +2,8 @@ import { getEmailCodeReference } from '../auth/emailCodes.js';
 import { findAuthUser } from '../auth/findAuthUser.js';
 import { getAdminAuth, getDatabase } from '../firebaseAdmin.js';
 import { createUserPurchasesQuery, isWithdrawn } from '../purchases/purchaseRecord.js';
-import { deleteRateLimits } from '../rateLimits/consumeRateLimit.js';
-import { getUserReference } from '../users/updateUser.js';
+import { deleteRateLimits } from '../rateLimits/rateLimitCounters.js';
+import { getUserReference } from '../users/getUserReference.js';
 
 async function eraseFiles({ mediaStorage }, uid) {
   if (mediaStorage) {

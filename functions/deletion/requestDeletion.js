@@ -1,6 +1,6 @@
 import { authenticateCaller } from '../callable/authenticateCaller.js';
 import { getAdminAuth, getDatabase } from '../firebaseAdmin.js';
-import { getUserReference } from '../users/updateUser.js';
+import { getUserReference } from '../users/getUserReference.js';
 import { getDeletionRequests } from './deletionRequests.js';
 
 async function recordRequest({ services, auth }, reference) {

@@ -1,7 +1,8 @@
 import { ServerError } from '../callable/ServerError.js';
 import { getDatabase } from '../firebaseAdmin.js';
 import { ErrorCode } from '../shared/errorCodes.js';
-import { getUserReference, updateUser } from '../users/updateUser.js';
+import { getUserReference } from '../users/getUserReference.js';
+import { updateUser } from '../users/updateUser.js';
 import {
   getPremiumUntil,
   getPurchaseReference,

@@ -1,5 +1,5 @@
 import { getDatabase } from '../firebaseAdmin.js';
-import { getUserReference } from '../users/updateUser.js';
+import { getUserReference } from '../users/getUserReference.js';
 import { getPremiumUntil, getPurchaseReference, listOtherPurchases } from './purchaseRecord.js';
 
 /** Withdraws a subscription that a newer one replaces, from whichever account holds it. */

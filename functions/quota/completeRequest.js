@@ -1,18 +1,39 @@
 import { ServerError } from '../callable/ServerError.js';
 import { ErrorCode } from '../shared/errorCodes.js';
-import { updateUser } from '../users/updateUser.js';
-import { getRequestReference, RequestState } from './quotaDocuments.js';
+import { readAccount } from '../users/loadUser.js';
+import { RequestState } from './quotaDocuments.js';
 
-/** Makes the charge final and returns the account, or throws CANCELLED if a cancel came first. */
-export function completeRequest(call) {
-  const requestReference = getRequestReference(call);
+const GRPC_FAILED_PRECONDITION = 9;
 
-  function markCompleted({ transaction, user, snapshots: [requestSnapshot] }) {
-    if (requestSnapshot.get('state') !== RequestState.RESERVED) {
-      throw new ServerError(ErrorCode.CANCELLED, 'requestId was cancelled', { account: user });
-    }
-    transaction.update(requestReference, { state: RequestState.COMPLETED });
+/** Resolves to false if the request is refunded, which is the only other write to its record. */
+async function markCompleted(requestSnapshot) {
+  if (requestSnapshot.get('state') !== RequestState.RESERVED) {
+    return false;
   }
+  try {
+    const precondition = { lastUpdateTime: requestSnapshot.updateTime };
+    await requestSnapshot.ref.update({ state: RequestState.COMPLETED }, precondition);
+    return true;
+  } catch (error) {
+    if (error.code !== GRPC_FAILED_PRECONDITION) {
+      throw error;
+    }
+    return false;
+  }
+}
 
-  return updateUser(call, markCompleted, { references: [requestReference], canCreate: false });
+/**
+ * Makes the charge final and returns the account, or throws CANCELLED if a cancel came first.
+ * `requestSnapshot` is any read of the request after its reservation. A conditional write takes one
+ * round trip, and a transaction two.
+ */
+export async function completeRequest(call, requestSnapshot) {
+  const [isCompleted, account] = await Promise.all([
+    markCompleted(requestSnapshot),
+    readAccount(call),
+  ]);
+  if (!isCompleted) {
+    throw new ServerError(ErrorCode.CANCELLED, 'requestId was cancelled');
+  }
+  return account;
 }

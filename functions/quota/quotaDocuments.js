@@ -1,4 +1,4 @@
-import { getUserReference } from '../users/updateUser.js';
+import { getUserReference } from '../users/getUserReference.js';
 
 const RETENTION_MS = 7 * 24 * 60 * 60 * 1000;
 

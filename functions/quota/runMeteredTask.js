@@ -2,6 +2,7 @@ import { ServerError } from '../callable/ServerError.js';
 import { toServerError } from '../callable/toServerError.js';
 import { SERVER_TIMEOUT_MS } from '../shared/limits.js';
 import { completeRequest } from './completeRequest.js';
+import { getRequestReference } from './quotaDocuments.js';
 import { refundRequest } from './refundRequest.js';
 import { reserveRequest } from './reserveRequest.js';
 
@@ -21,8 +22,11 @@ export async function runMeteredTask(call, task) {
 
   await reserveRequest(call);
   try {
-    const { result, isFree } = await task({ data, now: services.clock.now(), askModel });
-    const account = isFree ? await refundRequest(call) : await completeRequest(call);
+    const [{ result, isFree }, requestSnapshot] = await Promise.all([
+      task({ data, now: services.clock.now(), askModel }),
+      getRequestReference(call).get(),
+    ]);
+    const account = await (isFree ? refundRequest(call) : completeRequest(call, requestSnapshot));
     return { result, account };
   } catch (error) {
     const { code, message, cause } = toServerError(error);

@@ -1,32 +1,8 @@
-import { ServerError } from '../callable/ServerError.js';
 import { getDatabase } from '../firebaseAdmin.js';
-import { consumeRateLimit } from '../rateLimits/consumeRateLimit.js';
-import { ErrorCode } from '../shared/errorCodes.js';
-import { runSerially } from './runSerially.js';
-import { applyPlan, createUserRecord, refreshUserRecord } from './userRecord.js';
-
-const DAY_MS = 24 * 60 * 60 * 1000;
-
-export function getUserReference(uid) {
-  return getDatabase().collection('users').doc(uid);
-}
-
-async function loadUser({ services, caller, data, ipAddress }, { storedUser, now, canCreate }) {
-  const recordOptions = { caller, now, timeZone: data.timeZone };
-  if (storedUser?.deletionState === 'none') {
-    return refreshUserRecord(storedUser, recordOptions);
-  }
-  if (storedUser || !canCreate) {
-    throw new ServerError(ErrorCode.ACCOUNT_DELETED, 'The user record is erased or being erased');
-  }
-  await consumeRateLimit(services, {
-    scope: 'newUsers',
-    subject: ipAddress,
-    windowMs: DAY_MS,
-    maxCount: services.getAbuseLimits().maxNewUsersPerIpPerDay,
-  });
-  return createUserRecord(recordOptions);
-}
+import { runSerially } from '../runSerially.js';
+import { getUserReference } from './getUserReference.js';
+import { loadUser } from './loadUser.js';
+import { applyPlan } from './userRecord.js';
 
 function hasChanges(storedUser, user) {
   return !storedUser || Object.keys(user).some((field) => user[field] !== storedUser[field]);

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { defineCallable } from '../../../functions/callable/defineCallable.js';
 import { getAdminAuth } from '../../../functions/firebaseAdmin.js';
-import { getUserReference } from '../../../functions/users/updateUser.js';
+import { getUserReference } from '../../../functions/users/getUserReference.js';
 import { createAnalysisHarness } from '../support/createAnalysisHarness.js';
 import { postCallable } from '../support/postCallable.js';
 import { runCallable } from '../support/runCallable.js';

@@ -5,7 +5,7 @@ import { getDeletionRequests } from '../../../functions/deletion/deletionRequest
 import { getAdminAuth } from '../../../functions/firebaseAdmin.js';
 import { computeKeyedHash } from '../../../functions/rateLimits/computeKeyedHash.js';
 import { ErrorCode } from '../../../functions/shared/errorCodes.js';
-import { getUserReference } from '../../../functions/users/updateUser.js';
+import { getUserReference } from '../../../functions/users/getUserReference.js';
 import { createDevCoreServices } from '../../../dev/functions/createDevCoreServices.js';
 import { createAccountHarness, expectErrorCode, HOUR_MS } from '../support/createAccountHarness.js';
 import { createTestUser } from '../support/createTestUser.js';

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { jest } from '@jest/globals';
 import { getAdminAuth } from '../../../functions/firebaseAdmin.js';
 import { ErrorCode } from '../../../functions/shared/errorCodes.js';
-import { getUserReference } from '../../../functions/users/updateUser.js';
+import { getUserReference } from '../../../functions/users/getUserReference.js';
 import { createAccountHarness, expectErrorCode } from '../support/createAccountHarness.js';
 import { createTestUser } from '../support/createTestUser.js';
 

@@ -1,5 +1,5 @@
 import { getDatabase } from '../../../functions/firebaseAdmin.js';
-import { getUserReference } from '../../../functions/users/updateUser.js';
+import { getUserReference } from '../../../functions/users/getUserReference.js';
 import { createAnalysisHarness } from '../support/createAnalysisHarness.js';
 import { createTestUser } from '../support/createTestUser.js';
 import { startScriptedModelServer } from '../support/startScriptedModelServer.js';

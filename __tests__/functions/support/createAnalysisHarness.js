@@ -3,7 +3,7 @@ import { jest } from '@jest/globals';
 import { createAnalysisFunctions } from '../../../functions/createAnalysisFunctions.js';
 import { parseChatResponse } from '../../../functions/model/parseChatResponse.js';
 import { DEFAULT_ABUSE_LIMITS } from '../../../functions/rateLimits/defaultAbuseLimits.js';
-import { getUserReference } from '../../../functions/users/updateUser.js';
+import { getUserReference } from '../../../functions/users/getUserReference.js';
 import { createTestUser } from './createTestUser.js';
 import { createChatResponse, MODEL_ANSWERS } from './modelAnswers.js';
 import { runCallable } from './runCallable.js';
