@@ -1,8 +1,9 @@
 import { createStores } from '../../stores/createStores';
-import { advanceTimers, createDraft } from '../stores/analysis/analysisTestApp';
+import { createDraft } from '../stores/analysis/analysisTestApp';
 import { seedPalette } from '../support/colors';
 import { createFakeServices } from '../support/createFakeServices';
 import { seedScan } from '../support/seedScan';
+import { advanceTimers } from '../support/startStores';
 
 /** More than the scans that load before the first screen. */
 const SCAN_COUNT = 25;

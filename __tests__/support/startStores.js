@@ -8,6 +8,9 @@ afterEach(() => {
   runningStores.clear();
 });
 
+/** Needs fake timers. Lets pending promises, and timers due within `durationMs`, run. */
+export const advanceTimers = (durationMs = 0) => jest.advanceTimersByTimeAsync(durationMs);
+
 /** Launches the stores without a UI. They stop when the test ends. */
 export async function startStores(services = createFakeServices()) {
   const stores = createStores(services);

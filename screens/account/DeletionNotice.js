@@ -28,7 +28,7 @@ export function DeletionNotice() {
   if (deletionState === DeletionState.NONE) {
     return null;
   }
-  const dismissAction = { label: t('account.dismiss'), onPress: deletion.forgetRequest };
+  const dismissAction = { label: t('account.dismiss'), onPress: deletion.removeRequest };
   return (
     <Notice
       {...NOTICE_STYLES[deletionState]}

@@ -18,7 +18,7 @@ export function createDraftQueue({ services, scans, account, pendingRequests, ru
   const isStarted = () => unsubscribers.length > 0;
   const findOldestDraft = () => scans.getState().scans.filter(isQueuedDraft).at(-1);
 
-  function isQuotaUsedUp() {
+  function isQuotaExhausted() {
     const quota = account.getAccount();
     return (
       Boolean(quota) && quota.usedToday >= quota.dailyQuota && clock.now() < quota.quotaResetAt
@@ -28,7 +28,7 @@ export function createDraftQueue({ services, scans, account, pendingRequests, ru
   async function analyzeDrafts() {
     await pendingRequests.settleRequests();
     let draft = findOldestDraft();
-    while (draft && isStarted() && !isQuotaUsedUp()) {
+    while (draft && isStarted() && !isQuotaExhausted()) {
       await runAnalysis(draft.id);
       const nextDraft = findOldestDraft();
       if (nextDraft?.id === draft.id) {
@@ -70,10 +70,10 @@ export function createDraftQueue({ services, scans, account, pendingRequests, ru
   }
 
   function subscribeToQuotaRenewal(listener) {
-    let wasUsedUp = isQuotaUsedUp();
+    let wasExhausted = isQuotaExhausted();
     return account.subscribe(() => {
-      const isRenewed = wasUsedUp && !isQuotaUsedUp();
-      wasUsedUp = isQuotaUsedUp();
+      const isRenewed = wasExhausted && !isQuotaExhausted();
+      wasExhausted = isQuotaExhausted();
       if (isRenewed) {
         listener();
       }

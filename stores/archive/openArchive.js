@@ -5,7 +5,7 @@ import { readZipDirectory } from '../../utils/archive/readZipDirectory.js';
 import { readZipEntry } from '../../utils/archive/readZipEntry.js';
 import { createTaskPacer } from '../../utils/createTaskPacer.js';
 import { validateImportedScan } from '../../utils/scans/validateImportedScan.js';
-import { isPaletteRecord } from '../palettes/createPaletteStore.js';
+import { isPaletteRecord } from '../palettes/isPaletteRecord.js';
 import { parseStoredJson } from '../parseStoredJson.js';
 
 const UNSAFE_NAME_PATTERN = /^\/|^[a-z]:|(^|\/)\.\.(\/|$)/i;

@@ -1,6 +1,6 @@
 import { hasSafePaths } from '../../utils/scans/scanFilePaths.js';
 import { validateImportedScan } from '../../utils/scans/validateImportedScan.js';
-import { isPaletteRecord } from '../palettes/createPaletteStore.js';
+import { isPaletteRecord } from '../palettes/isPaletteRecord.js';
 
 const PALETTE_PREFIX = 'palette-';
 
@@ -14,6 +14,8 @@ export function isPaletteRecordId(recordId) {
 
 /** Scans and palettes behind one interface, addressed by the id of their backup record. */
 export function createBackupItems({ scans, palettes }) {
+  const waitUntilLoaded = () => Promise.all([scans.waitUntilLoaded(), palettes.ensureLoaded()]);
+
   function listItems() {
     return [
       ...scans.getState().scans.map((scan) => [scan.id, scan]),
@@ -54,5 +56,13 @@ export function createBackupItems({ scans, palettes }) {
     }));
   }
 
-  return { listItems, getItem, getSiblingRecordId, isValidItem, importItem, updateSyncFields };
+  return {
+    waitUntilLoaded,
+    listItems,
+    getItem,
+    getSiblingRecordId,
+    isValidItem,
+    importItem,
+    updateSyncFields,
+  };
 }

@@ -31,7 +31,7 @@ export function createBackupStore({ services, scans, palettes, account }) {
   const entries = createSyncEntries(services);
   const items = createBackupItems({ scans, palettes });
   const onConflict = () => store.setState((state) => ({ conflictCount: state.conflictCount + 1 }));
-  const runs = createRuns({ services, scans, account, entries, items, onConflict });
+  const runs = createRuns({ services, account, entries, items, onConflict });
   const queue = createUploadQueue({ services, account, store, runs });
   const reportError = (error) => reportUnexpectedError(crashReporter, error);
   let unsubscribers = [];

@@ -11,14 +11,14 @@ export function getSignedInUid({ user }) {
  * Runs uploads and restores one at a time, each for the user who is signed in when it starts.
  * A task receives its run: `{ services, entries, items, cloud, onConflict }`.
  */
-export function createRuns({ services, scans, account, entries, items, onConflict }) {
+export function createRuns({ services, account, entries, items, onConflict }) {
   const enqueue = createSerialQueue();
   let isStopped = false;
   let cloud = null;
 
   function enqueueRun(task) {
     return enqueue(async () => {
-      await Promise.all([entries.load(), scans.waitUntilLoaded()]);
+      await Promise.all([entries.load(), items.waitUntilLoaded()]);
       const uid = getSignedInUid(account.getState());
       if (isStopped || !uid) {
         throw new AppError(ErrorCode.CANCELLED, 'Backup is stopped or no user is signed in');

@@ -43,7 +43,7 @@ export function createDeletionStore({ services, account, backup, resetStores }) 
     showRequest(request);
   }
 
-  async function forgetRequest() {
+  async function removeRequest() {
     await storedRequest.remove();
     showRequest({ deletionState: DeletionState.NONE });
   }
@@ -81,7 +81,7 @@ export function createDeletionStore({ services, account, backup, resetStores }) 
       }
     } catch (error) {
       if (error.code === ErrorCode.IDENTITY_UNAVAILABLE) {
-        await forgetRequest();
+        await removeRequest();
       }
       throw error;
     }
@@ -140,7 +140,7 @@ export function createDeletionStore({ services, account, backup, resetStores }) 
     /** Rejects with an AppError. If the state is SUBMITTING by then, the store keeps trying. */
     requestDeletion: () => runWithRetry(submitNewRequest),
     resumeRequest,
-    forgetRequest,
+    removeRequest,
 
     async load() {
       const request = await storedRequest.read();

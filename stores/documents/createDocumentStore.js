@@ -110,6 +110,6 @@ export function createDocumentStore({ services, scans }) {
     saveDocument: serializeAction(saveDocument),
     mergeDocuments: serializeAction(mergeDocuments),
     // Waits for the running action, which could otherwise write after a data deletion.
-    reset: () => enqueue(() => undefined),
+    reset: () => enqueue(() => {}),
   };
 }

@@ -5,20 +5,9 @@ import { createSerialQueue } from '../../utils/createSerialQueue.js';
 import { truncateText } from '../../utils/truncateText.js';
 import { readStoredRecords } from '../readStoredRecords.js';
 import { createColorActions } from './createColorActions.js';
+import { isPaletteRecord } from './isPaletteRecord.js';
 
 const KEY_PREFIX = 'palette:';
-
-export function isPaletteRecord(value) {
-  return (
-    value?.formatVersion === FORMAT_VERSION &&
-    typeof value.id === 'string' &&
-    typeof value.name === 'string' &&
-    Number.isSafeInteger(value.createdAt) &&
-    Number.isSafeInteger(value.updatedAt) &&
-    Array.isArray(value.colors) &&
-    value.colors.every((color) => /^#[0-9A-F]{6}$/.test(color?.hex))
-  );
-}
 
 /** One key per palette. A palette holds its own copy of each color, so it outlives the scan. */
 export function createPaletteStore({ services }) {

@@ -1,11 +1,9 @@
 import { ErrorCode } from '../../../functions/shared/errorCodes';
 import { TEST_EMAIL, TEST_PASSWORD } from '../../support/createFakeAuth';
 import { createFakeServices } from '../../support/createFakeServices';
-import { restartStores, startStores } from '../../support/startStores';
+import { advanceTimers, restartStores, startStores } from '../../support/startStores';
 
 jest.useFakeTimers();
-
-const runPendingWork = () => jest.advanceTimersByTimeAsync(0);
 
 async function startApp(login) {
   const services = createFakeServices();
@@ -13,7 +11,7 @@ async function startApp(login) {
     services.backend.server.signIn(login);
   }
   const app = await startStores(services);
-  await runPendingWork();
+  await advanceTimers();
   return { ...app, account: app.stores.account, server: services.backend.server };
 }
 
@@ -29,7 +27,7 @@ test('knows Premium at an offline start, before Auth is ready', async () => {
   app.services.backend.subscribeToUser.mockReturnValue(() => {});
 
   const { stores } = await restartStores(app);
-  await runPendingWork();
+  await advanceTimers();
 
   expect(stores.account.getAccount().plan).toBe('premium');
 });
@@ -50,7 +48,7 @@ test('starts with a corrupt cache', async () => {
   await services.keyValueStorage.setItem('account', '{"user":');
 
   const { stores } = await startStores(services);
-  await runPendingWork();
+  await advanceTimers();
 
   expect(stores.account.getAccount().plan).toBe('free');
 });
@@ -63,7 +61,7 @@ test.each([
   server.updateAccount({ usedToday: 4 });
 
   emitEvent(services);
-  await runPendingWork();
+  await advanceTimers();
 
   expect(account.getAccount().usedToday).toBe(4);
 });
@@ -84,11 +82,11 @@ test('keeps an applied account over an earlier fetch that replies later', async 
     new Promise((resolve) => (resolveFetch = resolve)),
   );
   account.refreshAccount();
-  await runPendingWork();
+  await advanceTimers();
 
   account.applyAccount({ ...staleAccount, usedToday: 1 });
   resolveFetch({ account: staleAccount });
-  await runPendingWork();
+  await advanceTimers();
 
   expect(account.getAccount().usedToday).toBe(1);
 });
@@ -116,7 +114,7 @@ test("shows the anonymous user's plan after sign-out", async () => {
   const { account } = await startApp({ plan: 'premium' });
 
   await account.signOut();
-  await runPendingWork();
+  await advanceTimers();
 
   expect(account.getAccount()).toMatchObject({ authId: 'anonymous-1', plan: 'free' });
 });

@@ -1,8 +1,6 @@
 import { createAnalysisResult } from '../../support/analysisResults';
 import { createPhotoUri } from '../../support/seedScan';
-
-/** Lets pending promises, and timers due within `durationMs`, run. */
-export const advanceTimers = (durationMs = 0) => jest.advanceTimersByTimeAsync(durationMs);
+import { advanceTimers } from '../../support/startStores';
 
 export const getUsedCount = ({ services }) => services.backend.server.getAccount().usedToday;
 

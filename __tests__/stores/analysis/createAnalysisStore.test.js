@@ -1,7 +1,7 @@
 import { MAX_IMAGE_BYTES } from '../../../functions/shared/limits';
 import { AppError } from '../../../utils/AppError';
-import { restartStores, startStores } from '../../support/startStores';
-import { advanceTimers, createDraft, getUsedCount, startHeldAnalysis } from './analysisTestApp';
+import { advanceTimers, restartStores, startStores } from '../../support/startStores';
+import { createDraft, getUsedCount, startHeldAnalysis } from './analysisTestApp';
 
 let app;
 let scanId;

@@ -1,6 +1,6 @@
 import { AppError } from '../../../utils/AppError';
-import { restartStores, startStores } from '../../support/startStores';
-import { advanceTimers, createDraft, getUsedCount, holdModelAnswer } from './analysisTestApp';
+import { advanceTimers, restartStores, startStores } from '../../support/startStores';
+import { createDraft, getUsedCount, holdModelAnswer } from './analysisTestApp';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 

@@ -5,12 +5,11 @@ import { createAnalysisResult } from '../../support/analysisResults';
 import { TEST_EMAIL } from '../../support/createFakeAuth';
 import { createFakeServices } from '../../support/createFakeServices';
 import { seedScan } from '../../support/seedScan';
-import { restartStores, startStores } from '../../support/startStores';
+import { advanceTimers, restartStores, startStores } from '../../support/startStores';
 
 jest.useFakeTimers();
 
 const NETWORK_ERROR = new AppError(ErrorCode.NETWORK_UNAVAILABLE);
-const runPendingWork = () => jest.advanceTimersByTimeAsync(0);
 const getDeletionState = (stores) => stores.deletion.getState().deletionState;
 const getStoredText = ({ entries }) => JSON.stringify([...entries]);
 
@@ -21,7 +20,7 @@ async function startApp({ isSignedIn = true } = {}) {
   }
   const scan = await seedScan(services, { title: 'Lease' });
   const { stores } = await startStores(services);
-  await runPendingWork();
+  await advanceTimers();
   return { ...services, services, stores, scan, uid: stores.account.getUser().uid };
 }
 
@@ -38,7 +37,7 @@ test('signs out', async () => {
   const { stores } = await startApp();
 
   await stores.deletion.requestDeletion();
-  await runPendingWork();
+  await advanceTimers();
 
   expect(stores.account.getUser().isAnonymous).toBe(true);
 });
@@ -48,7 +47,7 @@ test('leaves no record of the user or their scans', async () => {
   await stores.palettes.createPalette('Kitchen');
 
   await stores.deletion.requestDeletion();
-  await runPendingWork();
+  await advanceTimers();
 
   const userData = new RegExp([uid, TEST_EMAIL, scan.id, 'Kitchen'].join('|'));
   expect(getStoredText(keyValueStorage)).not.toMatch(userData);
@@ -94,7 +93,7 @@ test("replaces a signed-out user's identity", async () => {
   const { stores, uid } = await startApp({ isSignedIn: false });
 
   await stores.deletion.requestDeletion();
-  await runPendingWork();
+  await advanceTimers();
 
   expect(stores.account.getAccount().authId).not.toBe(uid);
 });
@@ -122,7 +121,7 @@ test('finishes by itself after a lost reply', async () => {
   loseNextReply(backend);
   await expect(stores.deletion.requestDeletion()).rejects.toThrow();
 
-  await jest.advanceTimersByTimeAsync(10_000);
+  await advanceTimers(10_000);
 
   expect(getDeletionState(stores)).toBe(DeletionState.REQUESTED);
 });
@@ -134,7 +133,7 @@ test('clears the phone at the next launch after a lost reply, though the session
   await app.backend.signOutUser(app.uid);
 
   const { stores } = await restartStores(app);
-  await runPendingWork();
+  await advanceTimers();
 
   expect(stores.scans.getState().scans).toEqual([]);
 });
@@ -155,10 +154,10 @@ test('sends the same id again after a kill before the server got it', async () =
   const app = await startApp();
   app.backend.requestDeletion.mockReturnValueOnce(new Promise(() => {}));
   app.stores.deletion.requestDeletion();
-  await runPendingWork();
+  await advanceTimers();
 
   await restartStores(app);
-  await runPendingWork();
+  await advanceTimers();
 
   const [firstCall, secondCall] = app.backend.requestDeletion.mock.calls;
   expect(secondCall).toEqual(firstCall);
@@ -169,11 +168,11 @@ test('keeps nothing from an analysis that was in flight', async () => {
   let resolveModel;
   backend.server.runModel.mockReturnValue(new Promise((resolve) => (resolveModel = resolve)));
   stores.analysis.startAnalysis(scan.id);
-  await runPendingWork();
+  await advanceTimers();
 
   await stores.deletion.requestDeletion();
   resolveModel(createAnalysisResult('ocr'));
-  await runPendingWork();
+  await advanceTimers();
 
   expect([...keyValueStorage.entries.keys()].sort()).toEqual(['account', 'deletionRequest']);
 });
@@ -186,12 +185,12 @@ test('sends no further draft of the queue', async () => {
   services.connectivity.setOnline(false);
   const { stores } = await startStores(services);
   services.connectivity.setOnline(true);
-  await runPendingWork();
+  await advanceTimers();
   // Stands for a PDF that is being written, which the deletion waits for.
-  jest.spyOn(stores.documents, 'reset').mockImplementation(runPendingWork);
+  jest.spyOn(stores.documents, 'reset').mockImplementation(advanceTimers);
 
   await stores.deletion.requestDeletion();
-  await runPendingWork();
+  await advanceTimers();
 
   expect(services.backend.analyze).toHaveBeenCalledTimes(1);
 });
@@ -202,7 +201,7 @@ test('reads done at a later launch', async () => {
   app.backend.server.completeDeletions();
 
   const { stores } = await restartStores(app);
-  await runPendingWork();
+  await advanceTimers();
 
   expect(getDeletionState(stores)).toBe(DeletionState.DONE);
 });

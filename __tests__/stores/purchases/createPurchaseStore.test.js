@@ -11,19 +11,18 @@ import {
 } from '../../support/createBillingMock';
 import { PREMIUM_DURATION_MS } from '../../support/createFakeBackend';
 import { createFakeServices } from '../../support/createFakeServices';
-import { restartStores, startStores } from '../../support/startStores';
+import { advanceTimers, restartStores, startStores } from '../../support/startStores';
 
 jest.useFakeTimers();
 
 const MINUTE_MS = 60_000;
-const runPendingWork = () => jest.advanceTimersByTimeAsync(0);
 const getPlan = (stores) => stores.account.getAccount().plan;
 
 async function startApp(login) {
   const services = createFakeServices({ billing: createBillingMock() });
   const { uid } = services.backend.server.signIn(login);
   const { stores } = await startStores(services);
-  await runPendingWork();
+  await advanceTimers();
   return { ...services, services, stores, uid, purchases: stores.purchases };
 }
 
@@ -80,7 +79,7 @@ test('completes a pending purchase when the store does', async () => {
   await purchases.buyPremium();
   billing.restore.mockResolvedValueOnce(PENDING_PURCHASE).mockResolvedValue(PAID_PURCHASE);
 
-  await jest.advanceTimersByTimeAsync(MINUTE_MS);
+  await advanceTimers(MINUTE_MS);
 
   expect(getPlan(stores)).toBe('premium');
 });
@@ -95,7 +94,7 @@ test.each([
   backend.verifyPurchase.mockRejectedValueOnce(new AppError(errorCode));
   await purchases.buyPremium();
 
-  await jest.advanceTimersByTimeAsync(MINUTE_MS);
+  await advanceTimers(MINUTE_MS);
 
   expect(getPlan(stores)).toBe('premium');
 });
@@ -111,7 +110,7 @@ test.each([
   await app.purchases.buyPremium();
 
   await restartStores(app);
-  await jest.advanceTimersByTimeAsync(MINUTE_MS);
+  await advanceTimers(MINUTE_MS);
 
   expect(app.backend.verifyPurchase).toHaveBeenCalledTimes(1);
 });
@@ -122,7 +121,7 @@ test('resends a paid receipt after a restart, as its own uid', async () => {
   await app.purchases.buyPremium();
 
   await restartStores(app);
-  await runPendingWork();
+  await advanceTimers();
 
   expect(app.backend.verifyPurchase).toHaveBeenNthCalledWith(
     2,
@@ -137,7 +136,7 @@ test('does not send a kept receipt as another account', async () => {
   await purchases.buyPremium();
 
   backend.server.signIn({ email: 'other@example.com' });
-  await jest.advanceTimersByTimeAsync(MINUTE_MS);
+  await advanceTimers(MINUTE_MS);
 
   expect(backend.verifyPurchase).toHaveBeenCalledTimes(1);
 });
@@ -146,11 +145,11 @@ test('finds a purchase that was paid while the app was killed', async () => {
   const app = await startApp();
   app.billing.buy.mockReturnValue(new Promise(() => {}));
   app.purchases.buyPremium();
-  await runPendingWork();
+  await advanceTimers();
   app.billing.restore.mockResolvedValue(PAID_PURCHASE);
 
   const { stores } = await restartStores(app);
-  await runPendingWork();
+  await advanceTimers();
 
   expect(getPlan(stores)).toBe('premium');
 });
@@ -185,7 +184,7 @@ test.each([
   clock.advanceTime(PREMIUM_DURATION_MS);
 
   appState.enterForeground();
-  await runPendingWork();
+  await advanceTimers();
 
   expect(getPlan(stores)).toBe(expectedPlan);
 });
