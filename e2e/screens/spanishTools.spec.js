@@ -40,5 +40,5 @@ test('Text in Spanish', async ({ page }) => {
 test('Vehicle in Spanish', async ({ page }) => {
   await openApp(page, `/vin?vin=${SAMPLE_VIN}`);
   await pressButton(page, 'Decodificar VIN');
-  await captureStateAtText(page, 'spanish-result-vehicle', 'Ficha técnica');
+  await captureStateAtText(page, 'spanish-result-vehicle', 'Cupé');
 });

@@ -15,11 +15,22 @@ const VIN_FACT_NAMES = [
   'country',
 ];
 
+/** The facts whose values come from vPIC's fixed English vocabulary. The others are names. */
+const TERM_FACT_NAMES = ['bodyStyle', 'fuel', 'drive', 'transmission', 'country'];
+
+/** A term that the locale lacks stays as vPIC writes it. */
+function formatVinFact(facts, name, t) {
+  const value = String(facts[name]);
+  return TERM_FACT_NAMES.includes(name)
+    ? t(`vehicle.vpicTerms.${value}`, { defaultValue: value })
+    : value;
+}
+
 /** Returns the known vPIC facts as `{ key, value }` rows, the shape of the model's specs. */
 export function getVinFactRows(vinDecode, t) {
   return VIN_FACT_NAMES.filter((name) => vinDecode?.facts[name]).map((name) => ({
     key: t(`vehicle.facts.${name}`),
-    value: String(vinDecode.facts[name]),
+    value: formatVinFact(vinDecode.facts, name, t),
   }));
 }
 
@@ -39,9 +50,12 @@ export function formatYearAndBody({ yearRange, vinDecode }, t) {
   if (!vinDecode) {
     return yearRange;
   }
-  const { modelYear, bodyStyle } = vinDecode.facts;
+  const { facts } = vinDecode;
   const estimate = yearRange && t('vehicle.estimatedYear', { year: yearRange });
-  return joinDetails([modelYear ?? estimate, bodyStyle]);
+  return joinDetails([
+    facts.modelYear ?? estimate,
+    facts.bodyStyle && formatVinFact(facts, 'bodyStyle', t),
+  ]);
 }
 
 export function createPartSearchQuery({ make, model, yearRange, vinDecode }, part) {

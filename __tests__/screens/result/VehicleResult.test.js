@@ -89,3 +89,14 @@ test('asks before a VIN typed into the result is discarded', async () => {
 
   expect(screen.getByText('Discard this VIN?')).toBeOnTheScreen();
 });
+
+test.each([
+  ['AWD/All-Wheel Drive', 'All-wheel drive'],
+  ['6x4', '6x4'],
+])('shows the vPIC term %j as %j', async (drive, expectedText) => {
+  const facts = { ...vinDecode.facts, drive };
+
+  await renderAiResult('vehicle', { payload: { vinDecode: createVinDecode({ facts }) } });
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
