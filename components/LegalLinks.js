@@ -12,16 +12,18 @@ export function LegalLinks({ children }) {
   return (
     <View style={styles.links}>
       {children}
-      <TextButton
-        label={t('account.terms')}
-        color="secondaryText"
-        onPress={() => router.navigate('/terms')}
-      />
-      <TextButton
-        label={t('account.privacy')}
-        color="secondaryText"
-        onPress={() => router.navigate('/privacy')}
-      />
+      <View style={styles.links}>
+        <TextButton
+          label={t('account.terms')}
+          color="secondaryText"
+          onPress={() => router.navigate('/terms')}
+        />
+        <TextButton
+          label={t('account.privacy')}
+          color="secondaryText"
+          onPress={() => router.navigate('/privacy')}
+        />
+      </View>
     </View>
   );
 }

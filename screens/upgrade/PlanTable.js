@@ -18,11 +18,11 @@ const FEATURES = [
   { name: 'deviceTools', free: true, premium: true },
 ];
 const PLAN_STYLES = {
-  free: { color: 'secondaryText', variant: 'body', includedIcon: 'checkmark', width: 52 },
+  free: { color: 'secondaryText', variant: 'body', includedIcon: 'checkmark', width: 56 },
   premium: { color: 'accentText', variant: 'button', includedIcon: 'checkmark-circle', width: 88 },
 };
 /** The plan columns have a fixed width. */
-const MAX_CELL_FONT_SCALE = 1.2;
+const MAX_CELL_FONT_SCALE = 1.1;
 
 function PlanCell({ plan, value }) {
   const { color, variant, includedIcon, width } = PLAN_STYLES[plan];
