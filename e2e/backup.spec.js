@@ -9,12 +9,12 @@ import {
   expect,
   listStoredFiles,
   openApp,
+  pressButton,
   readStoredFile,
   reloadApp,
   setDevSettings,
   test,
 } from './support/index.js';
-import { pressButton } from './support/signIn.js';
 
 const listCloudFiles = (page) => listStoredFiles(page, 'fakeMediaStorage');
 

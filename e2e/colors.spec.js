@@ -1,7 +1,13 @@
 import sharp from 'sharp';
 import { openColorCamera, openColorPicker, submitNewPalette } from './support/colors.js';
-import { expect, readClipboard, reloadApp, setCameraImage, test } from './support/index.js';
-import { pressButton } from './support/signIn.js';
+import {
+  expect,
+  pressButton,
+  readClipboard,
+  reloadApp,
+  setCameraImage,
+  test,
+} from './support/index.js';
 
 function renderPng(width, height, shapes) {
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}">${shapes}</svg>`;

@@ -3,12 +3,12 @@ import {
   getServerAccount,
   listStoredFiles,
   openApp,
+  pressButton,
   reloadApp,
   setDevSettings,
   signInAsNewUser,
   test,
 } from './support/index.js';
-import { pressButton } from './support/signIn.js';
 
 async function analyzeFoodPhoto(page) {
   await page.getByRole('tab', { name: 'Home' }).click();

@@ -6,8 +6,7 @@ import {
   openCrop,
   startDrag,
 } from './support/documents.js';
-import { expect, openApp, readSharedFile, reloadApp, test } from './support/index.js';
-import { pressButton } from './support/signIn.js';
+import { expect, openApp, pressButton, readSharedFile, reloadApp, test } from './support/index.js';
 
 async function readSharedPdfPages(page) {
   const { bytes } = await readSharedFile(page, page.getByRole('button', { name: 'Share PDF' }));

@@ -1,6 +1,5 @@
 import { openCrop } from './support/documents.js';
-import { expect, test } from './support/index.js';
-import { pressButton } from './support/signIn.js';
+import { expect, pressButton, test } from './support/index.js';
 
 test('a double tap on Save PDF does not press the Cancel that replaces it', async ({ page }) => {
   await openCrop(page, 2);

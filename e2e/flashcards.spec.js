@@ -1,7 +1,6 @@
 import { STUDY_SAMPLE } from '../dev/samples/sampleContent.js';
 import { gradeCards, openSampleFlashcards, photographSample } from './support/analysis.js';
-import { expect, readSharedFile, reloadApp, test } from './support/index.js';
-import { pressButton } from './support/signIn.js';
+import { expect, pressButton, readSharedFile, reloadApp, test } from './support/index.js';
 
 const CARD_COUNT = STUDY_SAMPLE.paragraphs.length;
 const DAY_MS = 24 * 60 * 60 * 1000;

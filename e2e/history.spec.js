@@ -4,13 +4,14 @@ import {
   expect,
   listStoredFiles,
   openApp,
+  openTab,
   pickFiles,
+  pressButton,
   readSharedFile,
   reloadApp,
   test,
 } from './support/index.js';
-import { getRows, openTab, saveDocument, selectAllScans, swipeRow } from './support/library.js';
-import { pressButton } from './support/signIn.js';
+import { getRows, saveDocument, selectAllScans, swipeRow } from './support/library.js';
 
 async function scanFood(page) {
   await photographSample(page, 'food');

@@ -3,12 +3,12 @@ import {
   expect,
   getOpenedUrls,
   getServerAccount,
+  pressButton,
   readSharedText,
   reloadApp,
   setDevSettings,
   test,
 } from './support/index.js';
-import { pressButton } from './support/signIn.js';
 
 const SAFETY_NOTE = 'Do not eat or touch based on this ID';
 

@@ -1,6 +1,5 @@
 import { photographSample } from './support/analysis.js';
-import { expect, test } from './support/index.js';
-import { pressButton } from './support/signIn.js';
+import { expect, pressButton, test } from './support/index.js';
 
 test('marks the answer to the sample as checked', async ({ page }) => {
   await photographSample(page, 'math');

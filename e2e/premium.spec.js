@@ -2,12 +2,13 @@ import {
   expect,
   getServerAccount,
   openApp,
+  pressButton,
   reloadApp,
   setDevSettings,
   signInAsNewUser,
   test,
 } from './support/index.js';
-import { fillCredentials, pressButton } from './support/signIn.js';
+import { fillCredentials } from './support/signIn.js';
 
 const SUBSCRIBE = 'Subscribe · $4.99 a month';
 

@@ -2,6 +2,7 @@ import {
   expect,
   getServerAccount,
   openApp,
+  pressButton,
   reloadApp,
   setDevSettings,
   setUsedToday,
@@ -12,7 +13,6 @@ import {
   createAccount,
   createUnusedEmail,
   fillCredentials,
-  pressButton,
   requestEmailCode,
   submitEmailCode,
 } from './support/signIn.js';

@@ -5,12 +5,12 @@ import {
   getSamplePath,
   importImages,
   openApp,
+  pressButton,
   readSharedFile,
   reloadApp,
   test,
 } from './support/index.js';
 import { readPdfText } from './support/readPdfText.js';
-import { pressButton } from './support/signIn.js';
 
 const EXIF_ROTATE_90_CLOCKWISE = 6;
 

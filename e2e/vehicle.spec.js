@@ -6,9 +6,9 @@ import {
   getServerAccount,
   importImages,
   openApp,
+  pressButton,
   test,
 } from './support/index.js';
-import { pressButton } from './support/signIn.js';
 
 const DECODED_TITLE = 'Honda Accord EX-V6';
 

@@ -1,5 +1,11 @@
-import { captureState, openApp, reloadApp, signInAsNewUser, test } from '../support/index.js';
-import { pressButton } from '../support/signIn.js';
+import {
+  captureState,
+  openApp,
+  pressButton,
+  reloadApp,
+  signInAsNewUser,
+  test,
+} from '../support/index.js';
 
 test('Account by plan', async ({ page, devServer }) => {
   await openApp(page, '/account');

@@ -4,10 +4,10 @@ import {
   captureState,
   captureStateAtText,
   openApp,
+  pressButton,
   setDevSettings,
   test,
 } from '../support/index.js';
-import { pressButton } from '../support/signIn.js';
 
 test('Food', async ({ page }) => {
   await photographSample(page, 'food');

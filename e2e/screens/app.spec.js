@@ -1,6 +1,5 @@
 import { readFileSync } from 'node:fs';
-import { captureState, expect, openApp, test } from '../support/index.js';
-import { pressButton } from '../support/signIn.js';
+import { captureState, expect, openApp, pressButton, test } from '../support/index.js';
 
 function readProjectFile(path) {
   return readFileSync(new URL(`../../${path}`, import.meta.url));

@@ -10,11 +10,12 @@ import {
 import {
   captureStateAtText,
   openApp,
+  pressButton,
   setDevSettings,
   signInAsNewUser,
   test,
 } from '../support/index.js';
-import { createAccount, createUnusedEmail, pressButton } from '../support/signIn.js';
+import { createAccount, createUnusedEmail } from '../support/signIn.js';
 
 async function backUpScan(page, devServer) {
   await createPremiumUserWithScan(page, devServer);

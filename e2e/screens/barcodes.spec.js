@@ -3,6 +3,7 @@ import {
   captureState,
   getSamplePath,
   importImages,
+  pressButton,
   setDevSettings,
   test,
 } from '../support/index.js';
@@ -24,10 +25,6 @@ const RESULT_VALUES = {
   location: 'geo:46.5475,7.9853?q=Mountain+station',
   text: 'Return trays to the counter, please. '.repeat(6),
 };
-
-function pressButton(page, name) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
 
 async function openResult(page, rawValue, format) {
   await openEmptyBarcodeCamera(page);

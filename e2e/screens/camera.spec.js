@@ -1,5 +1,4 @@
-import { captureState, expect, openApp, test } from '../support/index.js';
-import { pressButton } from '../support/signIn.js';
+import { captureState, expect, openApp, pressButton, test } from '../support/index.js';
 
 for (const mode of ['document', 'food', 'nature', 'product', 'ocr', 'math']) {
   test(`camera in mode ${mode}`, async ({ page }) => {

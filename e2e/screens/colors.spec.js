@@ -3,11 +3,11 @@ import {
   captureState,
   getSamplePath,
   openApp,
+  pressButton,
   reloadApp,
   setDevSettings,
   test,
 } from '../support/index.js';
-import { pressButton } from '../support/signIn.js';
 import { holdToasts } from '../support/stalls.js';
 
 const PALETTES = {

@@ -6,8 +6,7 @@ import {
   openCrop,
   startDrag,
 } from '../support/documents.js';
-import { captureState, expect, openApp, reloadApp, test } from '../support/index.js';
-import { pressButton } from '../support/signIn.js';
+import { captureState, expect, openApp, pressButton, reloadApp, test } from '../support/index.js';
 import { stallFiles } from '../support/stalls.js';
 
 test('document camera', async ({ page }) => {

@@ -1,7 +1,6 @@
 import { STUDY_SAMPLE } from '../../dev/samples/sampleContent.js';
 import { gradeCards, interceptResults, photographSample } from '../support/analysis.js';
-import { captureState, test } from '../support/index.js';
-import { pressButton } from '../support/signIn.js';
+import { captureState, pressButton, test } from '../support/index.js';
 
 const CARD_COUNT = STUDY_SAMPLE.paragraphs.length;
 const RICH_GUIDE = `# Energy

@@ -4,19 +4,19 @@ import {
   captureState,
   expect,
   openApp,
+  openTab,
+  pressButton,
   reloadApp,
   setDevSettings,
   test,
 } from '../support/index.js';
 import {
   getRows,
-  openTab,
   saveDocument,
   selectAllScans,
   storeScanRecords,
   swipeRow,
 } from '../support/library.js';
-import { pressButton } from '../support/signIn.js';
 import { holdToasts, stallFiles, stallScanLoading } from '../support/stalls.js';
 
 const HOUR_MS = 3_600_000;

@@ -4,12 +4,12 @@ import {
   captureState,
   expect,
   openApp,
+  pressButton,
   setDevSettings,
   setUsedToday,
   signInAsNewUser,
   test,
 } from '../support/index.js';
-import { pressButton } from '../support/signIn.js';
 import { holdToasts } from '../support/stalls.js';
 
 for (const [name, settings, title] of [

@@ -1,9 +1,8 @@
-import { captureState, openApp, setDevSettings, test } from '../support/index.js';
+import { captureState, openApp, pressButton, setDevSettings, test } from '../support/index.js';
 import {
   createAccount,
   createUnusedEmail,
   fillCredentials,
-  pressButton,
   requestEmailCode,
   submitEmailCode,
 } from '../support/signIn.js';

@@ -1,6 +1,4 @@
-import { captureState, expect, openApp, test } from '../support/index.js';
-import { openTab } from '../support/library.js';
-import { pressButton } from '../support/signIn.js';
+import { captureState, expect, openApp, openTab, pressButton, test } from '../support/index.js';
 
 test.use({ locale: 'es-ES' });
 

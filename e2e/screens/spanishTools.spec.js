@@ -1,6 +1,11 @@
 import { SAMPLE_VIN } from '../../dev/samples/sampleContent.js';
-import { captureStateAtText, openApp, signInAsNewUser, test } from '../support/index.js';
-import { pressButton } from '../support/signIn.js';
+import {
+  captureStateAtText,
+  openApp,
+  pressButton,
+  signInAsNewUser,
+  test,
+} from '../support/index.js';
 
 test.use({ locale: 'es-ES' });
 

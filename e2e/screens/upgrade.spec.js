@@ -1,12 +1,12 @@
 import {
   captureStateAtText,
   openApp,
+  pressButton,
   reloadApp,
   setDevSettings,
   signInAsNewUser,
   test,
 } from '../support/index.js';
-import { pressButton } from '../support/signIn.js';
 
 const SUBSCRIBE = 'Subscribe · $4.99 a month';
 

@@ -1,5 +1,5 @@
+import { pressButton } from './actions.js';
 import { openApp } from './device.js';
-import { pressButton } from './signIn.js';
 
 /** Launches the camera in `mode` and photographs its sample. `settings` are dev settings. */
 export async function photographSample(page, mode, settings) {

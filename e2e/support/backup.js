@@ -1,6 +1,6 @@
+import { pressButton } from './actions.js';
 import { signInAsNewUser } from './account.js';
 import { openApp } from './device.js';
-import { pressButton } from './signIn.js';
 
 /** Launches the app as a new Premium user and analyzes one food photo. Returns the login. */
 export async function createPremiumUserWithScan(page, devServer) {

@@ -1,5 +1,5 @@
+import { pressButton } from './actions.js';
 import { importImages, openApp } from './device.js';
-import { pressButton } from './signIn.js';
 
 /** Opens the Color camera on its sample, a pure red sheet, and waits for the live value. */
 export async function openColorCamera(page, settings) {

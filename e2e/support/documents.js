@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 import sharp from 'sharp';
+import { pressButton } from './actions.js';
 import { importImages, openApp, setDevSettings } from './device.js';
-import { pressButton } from './signIn.js';
 
 export const DOCUMENT_CAMERA_ROUTE = '/camera?mode=document';
 const SAMPLE_NAMES = ['document', 'documentSecondPage'];

@@ -1,15 +1,11 @@
 import { expect } from '@playwright/test';
+import { pressButton } from './actions.js';
 import { openApp } from './device.js';
 import { openCrop, startDrag } from './documents.js';
-import { pressButton } from './signIn.js';
 
 /** The History rows whose subtitle starts with `toolPattern`, such as 'Food'. */
 export function getRows(page, toolPattern) {
   return page.getByRole('button', { name: new RegExp(`, ${toolPattern}\\b`) });
-}
-
-export function openTab(page, name) {
-  return page.getByRole('tab', { name }).click();
 }
 
 /** Launches the app and saves a document of one page. */

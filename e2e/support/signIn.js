@@ -1,11 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import { pressButton } from './actions.js';
 
 export function createUnusedEmail() {
   return `new-${randomUUID().slice(0, 8)}@kenlet.test`;
-}
-
-export function pressButton(page, name) {
-  return page.getByRole('button', { name, exact: true }).click();
 }
 
 export async function fillCredentials(page, { email, password }) {
