@@ -45,15 +45,20 @@ function getIssueKey(errorCode, isPremium) {
 export function useAnalysisIssue(scan) {
   const { t } = useTranslation();
   const router = useRouter();
-  const { account, isPremium } = useAccount();
+  const { account, isPremium, remainingCount } = useAccount();
   const { formatTime } = useDateFormats();
   const isOnline = useIsOnline();
   const { reanalyzeScan } = useScanActions(scan);
 
   const key = getIssueKey(scan.errorCode, isPremium);
   const { icon, tone } = ISSUES[key];
-  // The draft queue starts the analysis on reconnection; until then a button could do nothing.
-  const actionKeys = key === 'offline' && !isOnline ? [] : ISSUES[key].actionKeys;
+  // The draft queue starts these analyses when it can; until then Analyze could do nothing.
+  const isWaiting =
+    (scan.errorCode === ErrorCode.NETWORK_UNAVAILABLE && !isOnline) ||
+    (scan.errorCode === ErrorCode.QUOTA_EXCEEDED && remainingCount === 0);
+  const actionKeys = ISSUES[key].actionKeys.filter(
+    (actionKey) => !isWaiting || actionKey !== 'analyze',
+  );
   const handlers = {
     analyze: reanalyzeScan,
     retry: reanalyzeScan,

@@ -140,6 +140,15 @@ test('shows the reset time to a Premium user at the limit', async () => {
   expect(screen.getByText(/^Limit reached, resets at 12:00/)).toBeOnTheScreen();
 });
 
+test('offers no Analyze button until the quota resets', async () => {
+  const services = createFakeServices();
+  services.backend.server.signIn({ plan: 'premium', usedToday: 200 });
+
+  await renderResult({ status: 'draft', errorCode: 'QUOTA_EXCEEDED' }, services);
+
+  expect(screen.queryByRole('button', { name: 'Analyze' })).toBeNull();
+});
+
 test('calls a result below 0.5 confidence a guess', async () => {
   await renderResult({ result: createAnalysisResult('food', { confidence: 0.49 }) });
 
