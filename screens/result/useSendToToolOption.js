@@ -1,5 +1,6 @@
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { Thumbnail } from '../../components/Thumbnail';
 import { MODES } from '../../constants/modes';
 import { useServices } from '../../contexts/ServicesContext';
 import { useStores } from '../../contexts/StoresContext';
@@ -34,7 +35,8 @@ export function useSendToToolOption(scan) {
       const pageIndex = chunkIndex * maxPageCount;
       const range = { first: pageIndex + 1, last: pageIndex + paths.length };
       const label = paths.length > 1 ? t('result.send.pages', range) : t('result.send.page', range);
-      return { paths, pageIndex, label, icon: 'document-outline' };
+      const thumbnailPath = scan.pages?.[pageIndex].renderedThumbnailUri ?? paths[0];
+      return { paths, pageIndex, label, leading: <Thumbnail path={thumbnailPath} /> };
     });
     return options.length > 1
       ? chooseOption({ title: t('result.send.whichPages'), options })
