@@ -50,20 +50,18 @@ const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
     minWidth: SIZES.button,
-    minHeight: SIZES.tallRow,
     alignItems: 'center',
-    justifyContent: 'center',
     gap: SPACING.xs,
     paddingHorizontal: 2,
-    paddingVertical: SPACING.sm,
+    paddingVertical: SPACING.md,
     borderRadius: RADII.control,
   },
   // Five fit one row of a 320-point screen.
   compact: {
     minWidth: 54,
-    minHeight: SIZES.button,
+
     gap: 2,
-    paddingVertical: SPACING.xs,
+    paddingVertical: 7,
   },
   equalWidth: { flexBasis: 0 },
   halfWidth: { minWidth: '45%' },

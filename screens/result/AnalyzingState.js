@@ -1,7 +1,7 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, {
   cancelAnimation,
   useAnimatedStyle,
@@ -18,20 +18,22 @@ import { useTheme } from '../../contexts/ThemeContext';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { ResultPhoto } from './ResultPhoto';
 
-const PHOTO_HEIGHT = 300;
+const MAX_PHOTO_HEIGHT = 300;
+const PHOTO_TO_WINDOW_HEIGHT_RATIO = 0.42;
 const GLOW_HEIGHT = 72;
 const SWEEP_DURATION_MS = 1800;
 const SKELETON_WIDTHS = ['70%', '100%', '88%'];
 
-function SweepLine() {
+function SweepLine({ distance }) {
   const { colors } = useTheme();
   const offsetY = useSharedValue(-GLOW_HEIGHT);
   const animatedStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offsetY.get() }] }));
 
   useEffect(() => {
-    offsetY.set(withRepeat(withTiming(PHOTO_HEIGHT, { duration: SWEEP_DURATION_MS }), -1));
+    offsetY.set(-GLOW_HEIGHT);
+    offsetY.set(withRepeat(withTiming(distance, { duration: SWEEP_DURATION_MS }), -1));
     return () => cancelAnimation(offsetY);
-  }, [offsetY]);
+  }, [distance, offsetY]);
 
   return (
     <Animated.View style={[styles.sweep, { borderColor: colors.onFill }, animatedStyle]}>
@@ -45,6 +47,8 @@ function SweepLine() {
 
 export function AnalyzingState({ scan }) {
   const { t } = useTranslation();
+  const { height: windowHeight } = useWindowDimensions();
+  const photoHeight = Math.min(MAX_PHOTO_HEIGHT, PHOTO_TO_WINDOW_HEIGHT_RATIO * windowHeight);
   const { vin, problemText } = scan.analysisInput ?? {};
   const typedText = vin ?? problemText;
   const progressText = t(vin ? 'vehicle.vin.decoding' : `modes.${scan.mode}.progress`);
@@ -52,8 +56,8 @@ export function AnalyzingState({ scan }) {
 
   return (
     <>
-      <ResultPhoto scan={scan} height={PHOTO_HEIGHT}>
-        <SweepLine />
+      <ResultPhoto scan={scan} height={photoHeight}>
+        <SweepLine distance={photoHeight} />
       </ResultPhoto>
       <Card>
         <View style={styles.heading}>
