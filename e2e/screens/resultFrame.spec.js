@@ -59,6 +59,15 @@ test('Result rate-limited', async ({ page }) => {
   await captureState(page, 'result-rate-limited');
 });
 
+test('Result with pages that are too large', async ({ page }) => {
+  // The camera cannot produce 20 MB, so the reply stands in for the app's own refusal.
+  const error = { status: 'INVALID_ARGUMENT', details: { errorCode: 'IMAGES_TOO_LARGE' } };
+  await page.route('**/analyze', (route) => route.fulfill({ status: 400, json: { error } }));
+  await photographSample(page, 'food');
+  await expect(page.getByRole('heading', { name: 'These pages are too large' })).toBeVisible();
+  await captureState(page, 'result-too-large');
+});
+
 test('Result menu, rename, failed re-analysis and full storage', async ({ page }) => {
   await photographSample(page, 'food');
   await pressButton(page, 'More actions');
