@@ -61,7 +61,8 @@ const styles = StyleSheet.create({
     minWidth: 54,
 
     gap: 2,
-    paddingVertical: 7,
+    minHeight: SIZES.button,
+    paddingVertical: 5,
   },
   equalWidth: { flexBasis: 0 },
   halfWidth: { minWidth: '45%' },
