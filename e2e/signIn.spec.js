@@ -57,6 +57,16 @@ test('signs in by a code read from the SMTP server', async ({ page, devServer })
   expect(await getServerAccount(page)).toMatchObject({ email, isEmailVerified: true });
 });
 
+test('leads a signed-in user from a sign-in link to Account', async ({ page, devServer }) => {
+  await openSignIn(page);
+  await signInWithPassword(page, await devServer.createLogin());
+  await getSignOutButton(page).waitFor();
+
+  await openApp(page, '/sign-in');
+
+  await expect(getSignOutButton(page)).toBeVisible();
+});
+
 test('keeps the session after a restart', async ({ page, devServer }) => {
   const login = await devServer.createLogin();
   await openSignIn(page);

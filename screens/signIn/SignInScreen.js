@@ -1,4 +1,4 @@
-import { useIsFocused, useLocalSearchParams } from 'expo-router';
+import { Redirect, useIsFocused, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '../../components/Screen';
@@ -27,6 +27,7 @@ export function SignInScreen() {
   const { showToast } = useToast();
   const goBack = useGoBack();
   const isFocused = useIsFocused();
+  const [wasSignedInAtOpen] = useState(isSignedIn);
   const [typedEmail, setEmail] = useState('');
   const [password, setPassword] = useState('');
   const [chosenStep, setStep] = useState(null);
@@ -103,5 +104,8 @@ export function SignInScreen() {
     }
   }
 
+  if (wasSignedInAtOpen && intent !== 'verify') {
+    return <Redirect href="/account" />;
+  }
   return <Screen header={<ScreenHeader backStyle="close" />}>{renderStep()}</Screen>;
 }

@@ -31,6 +31,15 @@ async function submitCode(code = TEST_EMAIL_CODE) {
   await pressButton('Continue');
 }
 
+test('leads a signed-in user to Account', async () => {
+  const services = createFakeServices();
+  services.backend.server.signIn({ plan: 'free' });
+
+  await renderApp({ url: '/sign-in', services });
+
+  expect(screen).toHavePathname('/account');
+});
+
 describe('password', () => {
   test('returns to Account signed in', async () => {
     await openSignIn();
