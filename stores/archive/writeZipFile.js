@@ -1,6 +1,14 @@
-import { Zip, ZipPassThrough } from 'fflate';
+import { Zip } from 'fflate';
 import { assertArchiveSize } from '../../utils/archive/archiveFormat.js';
+import { computeCrc32 } from '../../utils/archive/computeCrc32.js';
 import { createTaskPacer } from '../../utils/createTaskPacer.js';
+
+/** A ZipInputFile of fflate, which installs its `ondata`, with a checksum computed here. */
+function addStoredEntry(zip, filename, bytes) {
+  const entry = { filename, compression: 0, size: bytes.length, crc: computeCrc32(bytes) };
+  zip.add(entry);
+  entry.ondata(null, bytes, true);
+}
 
 /**
  * Streams `entries`, each a `{ name, readBytes() }`, into a cache file and resolves to its URI. An
@@ -32,9 +40,7 @@ export async function writeZipFile({ files, fileName, entries, onProgress, signa
       await reportProgress(index);
       const bytes = await readBytes();
       if (bytes) {
-        const stream = new ZipPassThrough(name);
-        zip.add(stream);
-        stream.push(bytes, true);
+        addStoredEntry(zip, name, bytes);
         await flushChunks();
       }
     }

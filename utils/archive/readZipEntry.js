@@ -1,18 +1,11 @@
-import { inflateSync, ZipPassThrough } from 'fflate';
+import { inflateSync } from 'fflate';
 import { ErrorCode } from '../../functions/shared/errorCodes.js';
 import { AppError } from '../AppError.js';
+import { computeCrc32 } from './computeCrc32.js';
 import { assertIntact, LOCAL_HEADER, readZipRecord } from './zipRecords.js';
 
 const METHOD_STORED = 0;
 const METHOD_DEFLATED = 8;
-
-/** fflate exposes its CRC-32 only through an entry stream. */
-function computeCrc(bytes) {
-  const stream = new ZipPassThrough('');
-  stream.ondata = () => {};
-  stream.push(bytes, true);
-  return stream.crc >>> 0;
-}
 
 function inflateEntry(storedBytes, byteCount) {
   try {
@@ -34,6 +27,6 @@ export async function readZipEntry(reader, entry) {
 
   const storedBytes = await reader.read(dataOffset, storedLength);
   const bytes = method === METHOD_STORED ? storedBytes : inflateEntry(storedBytes, byteCount);
-  assertIntact(computeCrc(bytes) === crc, `CRC mismatch in the entry at offset=${headerOffset}`);
+  assertIntact(computeCrc32(bytes) === crc, `CRC mismatch in the entry at offset=${headerOffset}`);
   return bytes;
 }
