@@ -6,6 +6,8 @@ function createMetroConfig(entryDirectory) {
   const config = getDefaultConfig(entryDirectory);
   config.watchFolders = [path.resolve(entryDirectory, '../..')];
   config.resolver.assetExts.push('wasm');
+  // Keeps checkouts apart, for the reason given in the root metro.config.cjs.
+  config.cacheVersion = __dirname;
   return config;
 }
 
