@@ -34,10 +34,12 @@ export function useOpenLink() {
       showToast(t('links.unsupported'));
       return;
     }
+    const hasWarnings = link.warnings.length > 0;
     const isConfirmed = await confirmAction({
       title: t('links.title'),
       content: <LinkDetails link={link} />,
-      confirmLabel: t(link.warnings.length > 0 ? 'links.openAnyway' : 'links.open'),
+      confirmLabel: t(hasWarnings ? 'links.openAnyway' : 'links.open'),
+      isDestructive: hasWarnings,
     });
     if (isConfirmed) {
       await openAppUrl(link.url);
