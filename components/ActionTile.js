@@ -65,5 +65,5 @@ const styles = StyleSheet.create({
     paddingVertical: 5,
   },
   equalWidth: { flexBasis: 0 },
-  halfWidth: { minWidth: '45%' },
+  halfWidth: { flexBasis: '45%' },
 });

@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { RADII, SIZES, SPACING } from '../constants/tokens';
 import { useTheme } from '../contexts/ThemeContext';
+import { useIsLargeType } from '../hooks/useIsLargeType';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Spinner } from './Spinner';
@@ -31,6 +32,7 @@ export function Button({
   ...touchableProps
 }) {
   const { colors } = useTheme();
+  const isLargeType = useIsLargeType();
   const { fill, border, content } = VARIANTS[variant];
 
   return (
@@ -48,7 +50,7 @@ export function Button({
       {...touchableProps}
     >
       {isBusy && <Spinner color={content} />}
-      {icon && !isBusy && <Icon name={icon} color={content} />}
+      {icon && !isBusy && !isLargeType && <Icon name={icon} color={content} />}
       <AppText variant="button" color={content} isCentered style={styles.label}>
         {label}
       </AppText>

@@ -2,10 +2,7 @@ import { createContext, use } from 'react';
 
 export const CameraContext = createContext(null);
 
-/**
- * The mounted camera, for a mode's overlay: `mode`, `permission`, `hasError`, `isReady`,
- * `capturePhoto()`, `captureCenterPng(sizePx)` and `subscribeToBarcodes(listener)`.
- */
+/** The `camera` of useCameraSession, for a mode's overlay. */
 export function useCamera() {
   return use(CameraContext);
 }
