@@ -15,7 +15,7 @@ const CLOUD_REMOVAL_TIMEOUT_MS = 15_000;
 
 export const DeletionState = Object.freeze({
   NONE: 'none',
-  /** The request may have reached the server, and the device is not yet cleared. */
+  /** The server has not yet confirmed the request. */
   SUBMITTING: 'submitting',
   REQUESTED: 'requested',
   DONE: 'done',
@@ -63,18 +63,18 @@ export function createDeletionStore({ services, account, backup, resetStores }) 
     }
   }
 
-  async function clearDevice(uid) {
-    await removeCloudFiles(uid);
+  async function clearDevice() {
     await resetStores();
-    await backend.signOutUser(uid);
     const keys = await keyValueStorage.getAllKeys();
     await keyValueStorage.multiRemove(keys.filter((key) => key !== STORAGE_KEY));
     await files.removePath(SCANS_DIRECTORY);
     await files.clearCache();
-    account.refreshAccount();
   }
 
-  async function submitRequest({ deletionRequestId, uid, requestedAt }, serverState) {
+  async function submitRequest(
+    { deletionRequestId, uid, requestedAt, isDeviceCleared },
+    serverState,
+  ) {
     try {
       if (serverState === DeletionState.NONE) {
         await backend.requestDeletion({ deletionRequestId }, { uid });
@@ -85,17 +85,35 @@ export function createDeletionStore({ services, account, backup, resetStores }) 
       }
       throw error;
     }
-    await clearDevice(uid);
+    await removeCloudFiles(uid);
+    if (!isDeviceCleared) {
+      await clearDevice();
+    }
+    await backend.signOutUser(uid);
+    account.refreshAccount();
     const deletionState =
       serverState === DeletionState.DONE ? serverState : DeletionState.REQUESTED;
     await saveRequest({ deletionRequestId, deletionState, requestedAt });
   }
 
+  /** The server can stay unreachable for long, and scans made meanwhile must not be erased. */
+  async function clearDeviceIfInterrupted(request) {
+    if (request.deletionState !== DeletionState.SUBMITTING || request.isDeviceCleared) {
+      return request;
+    }
+    await clearDevice();
+    const clearedRequest = { ...request, isDeviceCleared: true };
+    await saveRequest(clearedRequest);
+    await account.refreshAccount();
+    return clearedRequest;
+  }
+
   async function continueStoredRequest() {
-    const request = await storedRequest.read();
-    if (!request || request.deletionState === DeletionState.DONE) {
+    const savedRequest = await storedRequest.read();
+    if (!savedRequest || savedRequest.deletionState === DeletionState.DONE) {
       return;
     }
+    const request = await clearDeviceIfInterrupted(savedRequest);
     const serverState = await fetchDeletionState(request.deletionRequestId);
     if (request.deletionState === DeletionState.SUBMITTING) {
       await submitRequest(request, serverState);

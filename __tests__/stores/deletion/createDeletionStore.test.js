@@ -138,6 +138,21 @@ test('clears the phone at the next launch after a lost reply, though the session
   expect(stores.scans.getState().scans).toEqual([]);
 });
 
+test('keeps a scan made while an interrupted request waits for a connection', async () => {
+  const { stores, backend, connectivity } = await startApp();
+  loseNextReply(backend);
+  await expect(stores.deletion.requestDeletion()).rejects.toThrow();
+  connectivity.setOnline(false);
+  await advanceTimers(10_000);
+  await stores.scans.createScan({ mode: 'food', title: 'Later', status: 'cancelled' });
+
+  connectivity.setOnline(true);
+  await advanceTimers();
+
+  expect(getDeletionState(stores)).toBe(DeletionState.REQUESTED);
+  expect(stores.scans.getState().scans).toMatchObject([{ title: 'Later' }]);
+});
+
 test("keeps another account's cloud files when it resumes", async () => {
   const { stores, backend } = await startApp();
   const removeCloudFiles = jest.spyOn(stores.backup, 'removeCloudFiles');
