@@ -35,7 +35,11 @@ for (const platform of ['android', 'ios']) {
     });
 
     test('bundles the barcode decoder for offline use', () => {
-      assert.equal(findFiles('.wasm').length, 1);
+      const { fileMetadata } = JSON.parse(
+        readFileSync(path.join(outputDirectory, 'metadata.json')),
+      );
+
+      assert.equal(fileMetadata[platform].assets.filter(({ ext }) => ext === 'wasm').length, 1);
     });
 
     test('holds no test login', () => {
