@@ -4,7 +4,7 @@ import { createFakeBackend } from './createFakeBackend';
 import { createFakeServices } from './createFakeServices';
 
 /** The media storage in memory. `objects` maps keys to bytes. */
-export function createFakeMediaStorage(objects = new Map()) {
+function createFakeMediaStorage(objects = new Map()) {
   return {
     objects,
     put: jest.fn(async (key, bytes) => void objects.set(key, bytes)),

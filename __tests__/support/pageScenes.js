@@ -3,7 +3,7 @@ import { createUnitSquareHomography, invertHomography } from '../../utils/docume
 import { getDistance } from '../../utils/document/quadrilateral.js';
 
 export const PAPER_COLOR = [228, 226, 220];
-export const DESK_COLOR = [84, 62, 46];
+const DESK_COLOR = [84, 62, 46];
 export const INK_COLOR = [48, 50, 56];
 
 const SAMPLES_PER_AXIS = 3;

@@ -1,8 +1,8 @@
-export const WIDTH_PX = 1200;
-export const HEIGHT_PX = 1600;
+const WIDTH_PX = 1200;
+const HEIGHT_PX = 1600;
 
 export const SERIF = 'Liberation Serif, Times New Roman, serif';
-export const SANS = 'Liberation Sans, Arial, sans-serif';
+const SANS = 'Liberation Sans, Arial, sans-serif';
 export const MONO = 'Liberation Mono, Courier New, monospace';
 
 export function repeatShape(count, drawShape) {
