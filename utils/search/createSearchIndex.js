@@ -1,6 +1,6 @@
 import { getScanSearchText } from '../results/describeScan.js';
 import { yieldToEventLoop } from '../yieldToEventLoop.js';
-import { createCorpus } from './createCorpus.js';
+import { createCorpus, searchCorpus } from './corpus.js';
 import { foldText } from './foldText.js';
 
 const SCANS_PER_TASK = 250;
@@ -32,7 +32,7 @@ export function createSearchIndex() {
     if (corpus?.items !== scans) {
       corpus = createCorpus(scans, scans.map(getFoldedText));
     }
-    return corpus.findItems(words);
+    return searchCorpus(corpus, words);
   }
 
   return { prepareScans, searchScans };

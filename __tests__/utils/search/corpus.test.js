@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { createCorpus } from '../../../utils/search/createCorpus';
+import { createCorpus, searchCorpus } from '../../../utils/search/corpus';
 
 const text = fc.stringMatching(/^[ab \n]{0,6}$/);
 const word = fc.stringMatching(/^[ab]{1,3}$/);
@@ -10,7 +10,7 @@ test('finds the same texts as a check of each one', () => {
     fc.array(word, { minLength: 1, maxLength: 3 }),
     (texts, words) => {
       const expected = texts.filter((candidate) => words.every((part) => candidate.includes(part)));
-      expect(createCorpus(texts, texts).findItems(words)).toEqual(expected);
+      expect(searchCorpus(createCorpus(texts, texts), words)).toEqual(expected);
     },
   );
 
