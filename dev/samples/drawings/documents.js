@@ -48,7 +48,7 @@ function drawInvoiceRow(index) {
 
 export function drawInvoice() {
   const content = `${drawLetterhead('Invoice 2041', 1)}
-    ${drawText('Billed to Alex Rivera, 7 Harbor Street', { x: 70, y: 296, size: 22, color: MUTED })}
+    ${drawText('Billed to Harbor Cafe, 7 Harbor Street', { x: 70, y: 296, size: 22, color: MUTED })}
     ${drawText('Due within 30 days', { x: 70, y: 328, size: 22, color: MUTED })}
     <rect x="70" y="380" width="620" height="48" rx="6" fill="${ACCENT}"/>
     ${drawText('Item', { x: 86, y: 412, size: 21, weight: 700, color: '#fff' })}
