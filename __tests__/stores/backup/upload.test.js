@@ -1,64 +1,37 @@
-import { ErrorCode } from '../../../functions/shared/errorCodes';
-import { AppError } from '../../../utils/AppError';
 import { PREMIUM_DURATION_MS } from '../../support/createFakeBackend';
 import { createFakeCloud, saveScan, waitForUploads } from '../../support/createFakeCloud';
-import { restartStores, startStores } from '../../support/startStores';
+import { restartStores } from '../../support/startStores';
+import { backUpScan, signInAsOtherUser, startPhone } from './backupTestPhone';
 
 let cloud;
 let phone;
 
-async function startPhone(accountFields) {
-  phone = await startStores(cloud.createPhoneServices(accountFields));
-  await waitForUploads();
-}
-
-async function backUpScan(title = 'Lease') {
-  const { id } = await saveScan(phone, title);
-  await waitForUploads();
-  return getScan(id);
-}
-
 const getScan = (scanId) => phone.stores.scans.getScan(scanId);
 const renameScan = (scanId, title) => phone.stores.scans.updateScan(scanId, () => ({ title }));
-
-async function purgeScan(scanId) {
-  await phone.stores.scans.deleteScans([scanId]);
-  await phone.stores.scans.purgeDeletedScans();
-  await waitForUploads();
-}
-
-async function signInAsOtherUser() {
-  const accountFields = { email: 'other@example.com', plan: 'premium', backupEnabled: true };
-  const user = phone.services.backend.server.signIn(accountFields);
-  // The fake signs in before it sets the plan, so the app's first request gets the free plan.
-  await jest.advanceTimersByTimeAsync(0);
-  await phone.stores.account.refreshAccount();
-  return user;
-}
 
 beforeEach(async () => {
   jest.useFakeTimers();
   cloud = createFakeCloud();
-  await startPhone();
+  phone = await startPhone(cloud);
 });
 
 describe('a new scan', () => {
   test('is synced, with its owner and the keys of its record and files', async () => {
-    const scan = await backUpScan();
+    const scan = await backUpScan(phone);
 
     expect(scan).toMatchObject({ syncState: 'synced', userId: phone.stores.account.getUser().uid });
     expect([...scan.cloudKeys].sort()).toEqual(cloud.listKeys());
   });
 
   test('has keys that derive from uid, scan id and revision', async () => {
-    const { userId, id } = await backUpScan();
+    const { userId, id } = await backUpScan(phone);
 
     const keyPrefix = expect.stringMatching(`^users/${userId}/${id}/1/`);
     expect(cloud.listKeys()).toEqual([keyPrefix, keyPrefix, keyPrefix]);
   });
 
   test('keeps its updatedAt', async () => {
-    const scan = await backUpScan();
+    const scan = await backUpScan(phone);
 
     expect(scan.updatedAt).toBe(scan.createdAt);
   });
@@ -66,16 +39,16 @@ describe('a new scan', () => {
   test('is uploading while put is pending', async () => {
     phone.services.mediaStorage.put.mockReturnValue(new Promise(() => {}));
 
-    expect((await backUpScan()).syncState).toBe('uploading');
+    expect((await backUpScan(phone)).syncState).toBe('uploading');
   });
 
   test.each([
     ['the toggle is off', { backupEnabled: false }],
     ['the plan is free', { plan: 'free' }],
   ])('is not uploaded when %s', async (_description, accountFields) => {
-    await startPhone(accountFields);
+    phone = await startPhone(cloud, accountFields);
 
-    await backUpScan();
+    await backUpScan(phone);
 
     expect(cloud.listKeys()).toEqual([]);
   });
@@ -83,14 +56,14 @@ describe('a new scan', () => {
   test('is not uploaded when the cached Premium has expired', async () => {
     phone.services.clock.advanceTime(PREMIUM_DURATION_MS);
 
-    await backUpScan();
+    await backUpScan(phone);
 
     expect(cloud.listKeys()).toEqual([]);
   });
 
   test('is uploaded once the toggle is turned on', async () => {
-    await startPhone({ backupEnabled: false });
-    const { id } = await backUpScan();
+    phone = await startPhone(cloud, { backupEnabled: false });
+    const { id } = await backUpScan(phone);
 
     await phone.stores.backup.setBackupEnabled(true);
     await waitForUploads();
@@ -100,7 +73,7 @@ describe('a new scan', () => {
 
   test('is uploaded on reconnect', async () => {
     phone.services.connectivity.setOnline(false);
-    const { id } = await backUpScan();
+    const { id } = await backUpScan(phone);
 
     phone.services.connectivity.setOnline(true);
     await waitForUploads();
@@ -111,7 +84,7 @@ describe('a new scan', () => {
 
 describe('an edit', () => {
   test('commits the next revision and removes the replaced keys', async () => {
-    const { id } = await backUpScan();
+    const { id } = await backUpScan(phone);
 
     await renameScan(id, 'Signed lease');
     await waitForUploads();
@@ -121,7 +94,7 @@ describe('an edit', () => {
   });
 
   test('does not upload unchanged files again', async () => {
-    const { id } = await backUpScan();
+    const { id } = await backUpScan(phone);
     phone.services.mediaStorage.put.mockClear();
 
     await renameScan(id, 'Signed lease');
@@ -148,7 +121,7 @@ describe('a failed put', () => {
   test('sets syncState to error and commits nothing', async () => {
     phone.services.mediaStorage.put.mockRejectedValue(new Error('Unavailable'));
 
-    expect((await backUpScan()).syncState).toBe('error');
+    expect((await backUpScan(phone)).syncState).toBe('error');
 
     expect(cloud.listRecords()).toEqual([]);
   });
@@ -159,7 +132,7 @@ describe('a failed put', () => {
       attemptTimes.push(Date.now());
       throw new Error('Unavailable');
     });
-    await backUpScan();
+    await backUpScan(phone);
 
     await jest.advanceTimersByTimeAsync(14_000);
 
@@ -168,7 +141,7 @@ describe('a failed put', () => {
 
   test('is retried after a restart', async () => {
     phone.services.mediaStorage.put.mockRejectedValueOnce(new Error('Unavailable'));
-    const { id } = await backUpScan();
+    const { id } = await backUpScan(phone);
 
     phone = await restartStores(phone);
     await jest.advanceTimersByTimeAsync(0);
@@ -187,94 +160,13 @@ test('a scan with a missing file does not block the other scans', async () => {
   expect(cloud.listRecords()).toMatchObject([{ id: olderScan.id }]);
 });
 
-describe('a deleted scan', () => {
-  test('becomes a tombstone without files', async () => {
-    const { id } = await backUpScan();
-
-    await purgeScan(id);
-
-    expect(cloud.listRecords()).toEqual([{ id, revision: 2, fileNames: [], isDeleted: true }]);
-    expect(cloud.listKeys()).toEqual([]);
-  });
-
-  test('is removed from the backup after Premium has expired', async () => {
-    const { id } = await backUpScan();
-    phone.services.clock.advanceTime(PREMIUM_DURATION_MS);
-
-    await purgeScan(id);
-
-    expect(cloud.listKeys()).toEqual([]);
-  });
-
-  test('stays backed up when the deletion is undone', async () => {
-    const { id } = await backUpScan();
-    const { undo } = await phone.stores.scans.deleteScans([id]);
-    await waitForUploads();
-
-    await undo();
-    await jest.advanceTimersByTimeAsync(60_000);
-
-    expect(cloud.listRecords()).toMatchObject([{ revision: 1, isDeleted: false }]);
-  });
-
-  test('is purged from the phone when the disk is full', async () => {
-    const { id } = await backUpScan();
-    jest
-      .spyOn(phone.services.keyValueStorage, 'setItem')
-      .mockRejectedValue(new AppError(ErrorCode.STORAGE_FULL));
-
-    await purgeScan(id);
-
-    expect(phone.services.files.documents.size).toBe(0);
-  });
-});
-
-test('an unreadable scan record keeps its backup', async () => {
-  const { id } = await backUpScan();
-  const { entries } = phone.services.keyValueStorage;
-  entries.set(
-    [...entries.keys()].find((key) => key.startsWith('scan:')),
-    '{',
-  );
-
-  phone = await restartStores(phone);
-  await waitForUploads();
-
-  expect(cloud.listRecords()).toMatchObject([{ id, isDeleted: false }]);
-});
-
-test('a deleted palette becomes a tombstone', async () => {
-  const { id } = await phone.stores.palettes.createPalette('Kitchen');
-  await waitForUploads();
-
-  await phone.stores.palettes.deletePalette(id);
-  await waitForUploads();
-
-  expect(cloud.listRecords()).toMatchObject([{ isDeleted: true }]);
-});
-
-test.each([
-  ['before', () => undefined],
-  ['after', waitForUploads],
-])('a palette restored %s its tombstone is uploaded stays backed up', async (_order, wait) => {
-  const { id } = await phone.stores.palettes.createPalette('Kitchen');
-  await waitForUploads();
-  const { undo } = await phone.stores.palettes.deletePalette(id);
-  await wait();
-
-  await undo();
-  await waitForUploads();
-
-  expect(cloud.listRecords()).toMatchObject([{ isDeleted: false }]);
-});
-
 describe('after a change of account', () => {
   test("the first account's scans and palettes are not uploaded", async () => {
-    const { id } = await backUpScan();
+    const { id } = await backUpScan(phone);
     await phone.stores.palettes.createPalette('Kitchen');
     await waitForUploads();
 
-    const otherUser = await signInAsOtherUser();
+    const otherUser = await signInAsOtherUser(phone);
     await renameScan(id, 'Signed lease');
     await waitForUploads();
 
@@ -286,42 +178,12 @@ describe('after a change of account', () => {
     const { put } = phone.services.mediaStorage;
     const pendingPut = {};
     put.mockReturnValueOnce(new Promise((resolve) => (pendingPut.resolve = resolve)));
-    await backUpScan();
+    await backUpScan(phone);
 
-    await signInAsOtherUser();
+    await signInAsOtherUser(phone);
     pendingPut.resolve();
     await waitForUploads();
 
     expect(put).toHaveBeenCalledTimes(1);
-  });
-});
-
-describe('data deletion', () => {
-  test("removes the cloud files, also another phone's", async () => {
-    await backUpScan('Lease');
-    await startPhone();
-    await backUpScan('Receipt');
-
-    await phone.stores.deletion.requestDeletion();
-
-    expect(cloud.listKeys()).toEqual([]);
-  });
-
-  test('is not delayed by a pending put, and leaves no backup state', async () => {
-    phone.services.mediaStorage.put.mockReturnValue(new Promise(() => {}));
-    await backUpScan();
-
-    await phone.stores.deletion.requestDeletion();
-    await waitForUploads();
-
-    const keys = await phone.services.keyValueStorage.getAllKeys();
-    expect(keys.filter((key) => /^(backup|scan):/.test(key))).toEqual([]);
-  });
-
-  test('leaves backup usable for the next account', async () => {
-    await phone.stores.deletion.requestDeletion();
-    await signInAsOtherUser();
-
-    expect((await backUpScan()).syncState).toBe('synced');
   });
 });
