@@ -16,15 +16,16 @@ import { getSideLengths, rotateCorners } from './quadrilateral.js';
 /** Bilinear sampling skips pixels below this scale, and Skia has no mipmaps under perspective. */
 const MIN_BILINEAR_SCALE = 0.6;
 
+// Skia's CPU backend interprets this for every pixel, so each operation and variable adds time.
+// The surface clamps the result to 0..1.
 const LEVELS_SHADER_SOURCE = `
   uniform shader page;
   uniform shader levelsMap;
 
   half4 main(float2 point) {
-    half luma = dot(page.eval(point).rgb, half3(0.299, 0.587, 0.114));
-    half2 levels = levelsMap.eval(point).rg;
-    half tone = saturate((luma - levels.r) / max(levels.g - levels.r, 0.004));
-    return half4(tone, tone, tone, 1);
+    const half3 LUMA_WEIGHTS = half3(0.299, 0.587, 0.114);
+    half4 levels = levelsMap.eval(point);
+    return half4(half3((dot(page.eval(point).rgb, LUMA_WEIGHTS) - levels.r) / levels.g), 1);
   }`;
 
 /** Paints the quadrilateral of `page`, rotated by its rotation, over a rectangle of `size`. */

@@ -96,6 +96,12 @@ test.each(['original', 'gray', 'bw'])('the %s preview matches the saved page', (
   expect(Math.max(...differences)).toBeLessThan(16);
 });
 
+test.each(['gray', 'bw'])('%s keeps a photo without any light black', (filter) => {
+  const overlays = [{ color: '#000000', rectangle: [-1, -1, 3, 3] }];
+
+  expect(readLuma(renderPhoto({ overlays }, { filter }), LEFT_MARGIN)).toBe(0);
+});
+
 test('renders a photo of a single pixel', () => {
   expect(decodePixels(renderPhoto({ width: 1, height: 1 }, { filter: 'gray' })).height).toBe(1400);
 });

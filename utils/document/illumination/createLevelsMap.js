@@ -32,8 +32,8 @@ const FILTERS = {
 };
 
 /**
- * Returns RGBA pixels, at half the resolution of the page's `pixels`, whose red and green channels
- * are the lumas that `filter` ('gray' or 'bw') maps to black and to white at each point.
+ * Returns RGBA pixels at half the resolution of the page's `pixels`. Red is the luma that `filter`
+ * ('gray' or 'bw') maps to black at each point. Green, never 0, is the luma range from there to white.
  */
 export function createLevelsMap(pixels, filter) {
   const { getLevels, ...illuminationOptions } = FILTERS[filter];
@@ -57,7 +57,7 @@ export function createLevelsMap(pixels, filter) {
     const { black, white } = levelsByInk[inks[index]];
     const paperLuma = grainReflectance * illumination[index];
     data[4 * index] = black * paperLuma;
-    data[4 * index + 1] = white * paperLuma;
+    data[4 * index + 1] = Math.max(1, Math.round((white - black) * paperLuma));
   }
   return { data, width: darkest.width, height: darkest.height };
 }

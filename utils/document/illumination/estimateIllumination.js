@@ -25,7 +25,7 @@ export function estimateIllumination(brightest, { strokeRadiusFraction, printedA
   const enclosing = fillHoles(background);
   const paper = measurePaper(brightest);
 
-  const paperValues = background.values.map((luma, index) => {
+  const printMask = background.values.map((luma, index) => {
     const tint =
       Math.abs(brightest.redShares[index] - paper.redShare) +
       Math.abs(brightest.blueShares[index] - paper.blueShare);
@@ -33,11 +33,11 @@ export function estimateIllumination(brightest, { strokeRadiusFraction, printedA
       luma >= MIN_SHADOW_RATIO * paper.luma &&
       luma >= printedAreaRatio * enclosing.values[index] &&
       tint <= MAX_TINT;
-    return isPaper ? luma : 0;
+    return isPaper ? 0 : 1;
   });
-  // Eroding widens the unknown regions over their blurred outlines.
-  const isKnown = erodeGrid({ ...background, values: paperValues }, radius).values;
-  const knownValues = paperValues.map((luma, index) => (isKnown[index] ? luma : 0));
+  // Dilating widens the printed regions over their blurred outlines.
+  const isUnknown = dilateGrid({ ...background, values: printMask }, radius).values;
+  const knownValues = background.values.map((luma, index) => (isUnknown[index] ? 0 : luma));
   // Light print on a dark page has no blank paper to measure, so its lighting counts as even.
   const hasPaper = knownValues.some((luma) => luma > 0);
   return inpaintGrid({

@@ -14,17 +14,20 @@ export function erodeGrid(grid, radius) {
  * (reconstruction by erosion). Each pass propagates from two sides, in raster order.
  */
 export function fillHoles({ values, width, height }) {
-  const filled = Uint8Array.from(values);
+  const filled = values.slice();
   for (let y = 1; y < height - 1; y++) {
     filled.fill(255, y * width + 1, (y + 1) * width - 1);
   }
 
   // Two round trips follow a shadow around two bends, which is enough for a hand.
+  const lastRowStart = values.length - width;
   for (const step of [1, -1, 1, -1]) {
-    const firstIndex = step > 0 ? width + 1 : values.length - width - 2;
-    for (let index = firstIndex; index > width && index < values.length - width; index += step) {
-      const level = Math.min(filled[index], filled[index - step], filled[index - step * width]);
-      filled[index] = Math.max(level, values[index]);
+    const firstIndex = step > 0 ? width + 1 : lastRowStart - 2;
+    for (let index = firstIndex; index > width && index < lastRowStart; index += step) {
+      if (filled[index] > values[index]) {
+        const level = Math.min(filled[index], filled[index - step], filled[index - step * width]);
+        filled[index] = level > values[index] ? level : values[index];
+      }
     }
   }
   return { values: filled, width, height };
@@ -34,20 +37,30 @@ function invertGrid(grid) {
   return { ...grid, values: grid.values.map((value) => 255 - value) };
 }
 
+/** Slides a window along each row, and searches it again only when its maximum drops out. */
 function dilateRowsAndTranspose({ values, width, height }, radius) {
   const dilated = new Uint8Array(values.length);
   for (let y = 0; y < height; y++) {
     const rowStart = y * width;
-    for (let x = 0; x < width; x++) {
-      const firstIndex = rowStart + (x > radius ? x - radius : 0);
-      const lastIndex = rowStart + (x + radius < width ? x + radius : width - 1);
-      let maximum = 0;
-      for (let index = firstIndex; index <= lastIndex; index++) {
-        if (values[index] > maximum) {
-          maximum = values[index];
+    const rowEnd = rowStart + width;
+    let maximum = 0;
+    let maximumIndex = rowStart;
+    let nextIndex = rowStart;
+    for (let center = rowStart, dilatedIndex = y; center < rowEnd; center++) {
+      if (maximumIndex < center - radius) {
+        maximum = 0;
+        nextIndex = center - radius;
+      }
+      const windowEnd = center + radius < rowEnd ? center + radius + 1 : rowEnd;
+      for (; nextIndex < windowEnd; nextIndex++) {
+        const value = values[nextIndex];
+        if (value >= maximum) {
+          maximum = value;
+          maximumIndex = nextIndex;
         }
       }
-      dilated[x * height + y] = maximum;
+      dilated[dilatedIndex] = maximum;
+      dilatedIndex += height;
     }
   }
   return { values: dilated, width: height, height: width };
