@@ -4,6 +4,7 @@ const TRANSFORMED_PACKAGES = [
   '(@)?react-native',
   '(@)?expo',
   '(@)?firebase',
+  '@exodus/bytes',
   '@sentry/react-native',
   '@shopify/react-native-skia',
   'standard-navigation',

@@ -5,6 +5,7 @@ import { VCARD_START_PATTERN } from './payloads/parseContact.js';
 
 /** ical.js escapes only line feeds, but an importer also ends a property at a carriage return. */
 const BARE_CARRIAGE_RETURNS = /\r(?!\n)/g;
+const COMPLETE_CARD_PATTERN = /^[^]*END:\s*VCARD/i;
 
 function createTextProperties(name, values) {
   return values.filter(Boolean).map((value) => [name, {}, 'text', value]);
@@ -13,8 +14,10 @@ function createTextProperties(name, values) {
 /** Returns the text of a .vcf file. A scanned vCard is kept whole, with fields that Kenlet omits. */
 export function createContactFile(contact, rawValue) {
   const scannedCard = rawValue.trim();
-  if (VCARD_START_PATTERN.test(scannedCard) && /END:VCARD$/i.test(scannedCard)) {
-    return `${splitPhysicalLines(scannedCard).join('\r\n')}\r\n`;
+  if (VCARD_START_PATTERN.test(scannedCard)) {
+    const completeCard =
+      COMPLETE_CARD_PATTERN.exec(scannedCard)?.[0] ?? `${scannedCard}\nEND:VCARD`;
+    return `${splitPhysicalLines(completeCard).join('\r\n')}\r\n`;
   }
   const nameParts = (contact.name ?? '').split(' ');
   const familyName = nameParts.pop();

@@ -8,7 +8,7 @@ function getSearchText({ result }) {
     return parseBarcodePayload(result).ssid;
   }
   if (result.contentType === 'contact') {
-    const { contentType, ...fields } = parseBarcodePayload(result);
+    const { contentType, hasUndecodableField, ...fields } = parseBarcodePayload(result);
     return Object.values(fields).flat().filter(Boolean).map(maskWifiPassword).join(' ');
   }
   return maskWifiPassword(result.rawValue);

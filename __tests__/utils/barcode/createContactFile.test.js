@@ -23,3 +23,15 @@ test('keeps the properties of a scanned vCard that the result omits', () => {
   const rawValue = 'BEGIN:VCARD\nVERSION:3.0\nFN:Ada\nBDAY:19800102\nEND:VCARD';
   expect(createContactFile(parseQr(rawValue), rawValue)).toContain('\r\nBDAY:19800102\r\n');
 });
+
+test.each([
+  ['its END line', '\nEND:VCARD'],
+  ['no END line', ''],
+  ['text after its END line', '\nEND:VCARD\nThank you'],
+])('keeps the undecodable bytes of a vCard with %s', (_description, suffix) => {
+  const nameLine = 'FN;CHARSET=SHIFT_JIS;ENCODING=QUOTED-PRINTABLE:=8ER=93c';
+  const rawValue = `BEGIN:VCARD\n${nameLine}${suffix}`;
+  expect(createContactFile(parseQr(rawValue), rawValue)).toBe(
+    `BEGIN:VCARD\r\n${nameLine}\r\nEND:VCARD\r\n`,
+  );
+});

@@ -1,6 +1,6 @@
 import ICAL from 'ical.js';
 
-import { decodeUrlComponent } from '../../links/urlComponents.js';
+import { decodePropertyValue } from './decodePropertyValue.js';
 
 const LINE_BREAKS = /\r\n|\r|\n/g;
 /** Name with optional group, parameters (a quoted one can hold a colon), value. */
@@ -32,15 +32,9 @@ function unfoldLines(text) {
   return lines;
 }
 
-function decodeQuotedPrintable(value) {
-  const decodedValue = value.replace(/(?:=[0-9a-f]{2})+/gi, (encodedBytes) =>
-    decodeUrlComponent(encodedBytes.replace(/=/g, '%')),
-  );
-  return decodedValue.replace(LINE_BREAKS, '\\n');
-}
-
 /**
- * Splits a vCard or iCalendar text into `{ name, parameters, value }` and skips malformed lines.
+ * Splits a vCard or iCalendar text into `{ name, parameters, value, isUndecodable }` and skips
+ * malformed lines. An undecodable line has an empty `value`.
  * ical.js cannot do this step: it rejects vCard 2.1 and any text with one malformed line.
  */
 function readContentLines(text) {
@@ -49,11 +43,12 @@ function readContentLines(text) {
     if (!name) {
       return [];
     }
-    const isQuotedPrintable = QUOTED_PRINTABLE_LINE_PATTERN.test(line);
+    const decodedValue = decodePropertyValue(value, parameters);
     return {
       name: name.split('.').pop().toUpperCase(),
       parameters,
-      value: isQuotedPrintable ? decodeQuotedPrintable(value) : value,
+      value: (decodedValue ?? '').replace(LINE_BREAKS, '\\n'),
+      isUndecodable: decodedValue === null,
     };
   });
 }

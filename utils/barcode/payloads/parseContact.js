@@ -31,6 +31,7 @@ function parseVCard(text) {
     addresses: getStructuredValues('ADR').flatMap((address) => joinNonEmpty(address, ', ') ?? []),
     websites: getTextValues(lines, 'URL').map(removeEscapes),
     note: getTextValues(lines, 'NOTE')[0] ?? null,
+    hasUndecodableField: lines.some((line) => line.isUndecodable),
   };
 }
 
@@ -70,9 +71,12 @@ function parseBizCard(text) {
   };
 }
 
-/** Parses vCard 2.1, 3.0 and 4.0, MECARD and BIZCARD. A card without any field is not a contact. */
+/**
+ * Parses vCard 2.1, 3.0 and 4.0, MECARD and BIZCARD. A card without any field is not a contact. An
+ * undecodable field counts, so that its card can still be shared.
+ */
 export function parseContact(text) {
   const contact = parseVCard(text) ?? parseMeCard(text) ?? parseBizCard(text);
   const hasAnyField = contact !== null && Object.values(contact).flat().some(Boolean);
-  return hasAnyField ? { contentType: 'contact', ...contact } : null;
+  return hasAnyField ? { contentType: 'contact', hasUndecodableField: false, ...contact } : null;
 }
