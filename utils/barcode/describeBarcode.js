@@ -1,3 +1,4 @@
+import { formatUrlPath } from '../links/formatUrlPath.js';
 import { createScanTitle } from '../scans/scanRecord.js';
 import { joinDetails } from '../text/joinText.js';
 import { replaceUnprintableWithSpaces } from '../text/unprintableCharacters.js';
@@ -20,7 +21,7 @@ const PAYLOAD_ICONS = {
 
 /** The fields that name a payload, in order of preference. */
 const TITLE_FIELDS = {
-  url: ({ url, hostname }) => [hostname + new URL(url).pathname.replace(/\/$/, '')],
+  url: ({ url, hostname }) => [hostname + formatUrlPath(new URL(url).pathname).replace(/\/$/, '')],
   wifi: ({ ssid }) => [ssid],
   contact: ({ name, organization, phoneNumbers, emails }) => [
     name,

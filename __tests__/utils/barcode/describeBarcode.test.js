@@ -24,6 +24,39 @@ test.each([
   expect(describeBarcode({ format: 'qr', rawValue }).title).toBe(expectedTitle);
 });
 
+test.each([
+  ['caf%C3%A9', 'café'],
+  ['café', 'café'],
+  ['Spring%20menu.pdf', 'Spring menu.pdf'],
+  ['%E6%9D%B1%E4%BA%AC', '東京'],
+  ['1939%E2%80%931945', '1939–1945'],
+])('titles the URL path %s as %s', (path, expectedPath) => {
+  const { title } = describeBarcode({ format: 'qr', rawValue: `https://a.example/${path}` });
+  expect(title).toBe(`a.example/${expectedPath}`);
+});
+
+test.each([
+  ['a line feed', 'a%0Ab'],
+  ['a direction override', '%E2%80%AEfdp.exe'],
+  ['a direction mark', 'a%E2%80%8Fb'],
+  ['a right-to-left letter', '%D7%90/b.example'],
+  ['an invisible letter', '%E3%85%A4b.example'],
+  ['a wide space', '%E3%80%80b.example'],
+  ['a slash look-alike', '%E2%88%95b.example'],
+  ['a dot look-alike', 'b%E3%80%82example'],
+  ['a padlock', '%F0%9F%94%92b.example'],
+  ['URL delimiters', '%3A%2F%2F%40b.example'],
+  ['invalid UTF-8', 'caf%E9'],
+])('keeps a URL path with %s encoded in the title', (_description, path) => {
+  const { title } = describeBarcode({ format: 'qr', rawValue: `https://a.example/${path}` });
+  expect(title).toBe(`a.example/${path}`);
+});
+
+test('keeps the URL of the payload encoded', () => {
+  const rawValue = 'https://a.example/caf%C3%A9';
+  expect(describeBarcode({ format: 'qr', rawValue }).payload.url).toBe(rawValue);
+});
+
 test.each(WIFI_RESULTS)('keeps the password of $rawValue out of the title', (result) => {
   expect(describeBarcode(result).title).not.toContain('secret');
 });
