@@ -5,6 +5,7 @@ import { MODES } from '../../constants/modes';
 import { useServices } from '../../contexts/ServicesContext';
 import { useStores } from '../../contexts/StoresContext';
 import { useDialogs } from '../../hooks/useDialogs';
+import { createExtractionSource } from '../../utils/results/extractions';
 import { splitIntoChunks } from '../../utils/splitIntoChunks';
 
 const TARGET_MODES = ['ocr', 'study', 'math'];
@@ -53,7 +54,7 @@ export function useSendToToolOption(scan) {
       {
         mode: tool.mode,
         title: scan.title,
-        source: { scanId: scan.id, pageIndex: pages.pageIndex },
+        source: createExtractionSource(scan, pages.pageIndex, pages.paths.length),
       },
       { sourceUris: pages.paths.map((path) => files.getFileUri(path)) },
     );

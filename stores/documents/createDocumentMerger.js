@@ -1,4 +1,5 @@
 import { MAX_DOCUMENT_PAGE_COUNT, MAX_TITLE_CHARACTERS } from '../../functions/shared/limits.js';
+import { copyExtractions } from '../../utils/results/extractions.js';
 import { getScanFilePaths } from '../../utils/scans/scanFilePaths.js';
 import { splitIntoChunks } from '../../utils/splitIntoChunks.js';
 import { truncateText } from '../../utils/truncateText.js';
@@ -22,8 +23,8 @@ export function createDocumentMerger({ services, scans, writePdf, removeScans })
   }
 
   /**
-   * Copies the saved pages of `scanIds`, in that order, into new documents of at most
-   * MAX_DOCUMENT_PAGE_COUNT pages, and resolves to them. Scans without a saved PDF are skipped.
+   * Copies the saved pages and extracted text of `scanIds`, in that order, into new documents of at
+   * most MAX_DOCUMENT_PAGE_COUNT pages, and resolves to them. Scans without a PDF are skipped.
    * Calls `onProgress({ pageNumber, pageCount })`. A failure or an abort leaves no new scan.
    */
   async function mergeDocuments(scanIds, { title, onProgress, signal } = {}) {
@@ -44,7 +45,13 @@ export function createDocumentMerger({ services, scans, writePdf, removeScans })
           onPageStart: (pageIndex) =>
             onProgress?.({ pageNumber: firstPageNumber + pageIndex, pageCount: allPages.length }),
           commit: (savedFields) =>
-            scans.createScan({ id, mode: 'document', title: partTitle, ...savedFields }),
+            scans.createScan({
+              id,
+              mode: 'document',
+              title: partTitle,
+              extractions: copyExtractions(sources, pages, savedFields.pages),
+              ...savedFields,
+            }),
         });
         mergedScans.push(mergedScan);
       }

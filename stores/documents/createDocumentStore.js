@@ -7,6 +7,7 @@ import {
   getDraftFields,
   getEditablePages,
 } from '../../utils/document/documentRecord.js';
+import { migrateExtractedTexts } from '../../utils/results/extractions.js';
 import { createDocumentMerger } from './createDocumentMerger.js';
 import { createPageImporter } from './createPageImporter.js';
 import { createPdfWriter } from './createPdfWriter.js';
@@ -92,7 +93,8 @@ export function createDocumentStore({ services, scans }) {
       signal,
       onPageStart: (pageIndex) =>
         onProgress?.({ pageNumber: pageIndex + 1, pageCount: pages.length }),
-      commit: (savedFields) => scans.updateScan(scanId, () => savedFields),
+      commit: (savedFields) =>
+        scans.updateScan(scanId, (scan) => ({ ...migrateExtractedTexts(scan), ...savedFields })),
     });
   }
 

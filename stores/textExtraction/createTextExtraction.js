@@ -1,26 +1,25 @@
+import { applyTextScan, findExtraction } from '../../utils/results/extractions.js';
 import { reportUnexpectedError } from '../reportUnexpectedError.js';
 
 /** Copies the text of a Text scan to the scan it was sent from, which makes that one searchable. */
 export function createTextExtraction({ services, scans }) {
   let unsubscribe = null;
 
-  async function copyTextToSource({ mode, source, result }) {
+  async function copyTextToSource(textScan) {
+    const { mode, source, result } = textScan;
     if (mode !== 'ocr' || !source || !result) {
       return;
     }
     try {
-      await scans.updateScan(source.scanId, ({ extractedTexts }) =>
-        extractedTexts?.[source.pageIndex] === result.text
-          ? null
-          : { extractedTexts: { ...extractedTexts, [source.pageIndex]: result.text } },
-      );
+      await scans.updateScan(source.scanId, (scan) => applyTextScan(scan, textScan));
     } catch (error) {
       reportUnexpectedError(services.crashReporter, error);
     }
   }
 
-  function isMissingFromSource({ source }) {
-    return source && scans.getScan(source.scanId)?.extractedTexts?.[source.pageIndex] === undefined;
+  function isMissingFromSource(textScan) {
+    const sourceScan = textScan.source && scans.getScan(textScan.source.scanId);
+    return Boolean(sourceScan) && !findExtraction(sourceScan, textScan);
   }
 
   async function start() {

@@ -1,10 +1,10 @@
 import { MODES } from '../../constants/modes.js';
 import { LOW_CONFIDENCE_THRESHOLD } from '../../constants/scans.js';
-import { getExtractedText } from '../scans/getExtractedText.js';
 import { joinDetails, joinParagraphs } from '../text/joinText.js';
 import { barcodeResult } from './barcode.js';
 import { colorResult } from './color.js';
 import { documentResult } from './document.js';
+import { getExtractedText } from './extractions.js';
 import { foodResult } from './food.js';
 import { mathResult } from './math.js';
 import { natureResult } from './nature.js';
@@ -43,7 +43,8 @@ export function getScanSubtitle(scan, t) {
 /** The result's text, and the text that the Text tool extracted from this scan's images. */
 export function getScanSearchText(scan) {
   const resultText = hasScanContent(scan) ? DESCRIBERS[scan.mode].getSearchText(scan) : '';
-  return scan.extractedTexts ? `${resultText}\n${getExtractedText(scan)}` : resultText;
+  const extractedText = getExtractedText(scan);
+  return extractedText ? `${resultText}\n${extractedText}` : resultText;
 }
 
 /** Empty for a scan that has no text to copy or share. */

@@ -1,7 +1,7 @@
 import { getEditablePages, getPdfFile } from '../document/documentRecord.js';
 import { formatByteCount } from '../formatByteCount.js';
-import { getExtractedText } from '../scans/getExtractedText.js';
 import { joinDetails } from '../text/joinText.js';
+import { getExtractedText } from './extractions.js';
 
 function getSubtitle(scan, t) {
   const pdfFile = getPdfFile(scan);

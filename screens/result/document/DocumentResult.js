@@ -11,6 +11,7 @@ import { useSharePdf } from '../../../hooks/useSharePdf';
 import { getPdfFile } from '../../../utils/document/documentRecord';
 import { formatByteCount } from '../../../utils/formatByteCount';
 import { useScanActions } from '../useScanActions';
+import { OutdatedTextNotice } from './OutdatedTextNotice';
 import { PageGrid } from './PageGrid';
 
 export function DocumentResult({ scan }) {
@@ -58,6 +59,7 @@ export function DocumentResult({ scan }) {
           <ActionTile icon="create-outline" label={t('common.rename')} onPress={renameScan} />
         </ActionTileRow>
       </Card>
+      <OutdatedTextNotice scan={scan} />
       <Section title={t('document.pages')}>
         <PageGrid pages={scan.pages} onOpenPage={openPage} />
       </Section>
