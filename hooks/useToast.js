@@ -6,7 +6,7 @@ import { useServices } from '../contexts/ServicesContext';
 import { AppError } from '../utils/AppError';
 import { getErrorMessage } from '../utils/getErrorMessage';
 
-const ERROR_DURATION_MS = 6000;
+export const ERROR_DURATION_MS = 6000;
 
 export function useToast() {
   const { t } = useTranslation();

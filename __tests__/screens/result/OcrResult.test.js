@@ -189,6 +189,42 @@ describe('translation', () => {
   });
 });
 
+describe('a translation that fails after the Result was closed', () => {
+  async function failAfterClosing(errorCode) {
+    const { services } = await renderAiResult('ocr');
+    let rejectRequest;
+    services.backend.translate.mockReturnValue(
+      new Promise((_resolve, reject) => {
+        rejectRequest = reject;
+      }),
+    );
+    await pressButton('Translate');
+    await pressButton('Close');
+    rejectRequest(new AppError(errorCode));
+    await advanceTimers();
+  }
+
+  test('shows a toast with the reason', async () => {
+    await failAfterClosing(ErrorCode.MODEL_UNAVAILABLE);
+
+    expect(screen.getByText(/wasn't translated. The AI is unavailable/)).toBeOnTheScreen();
+  });
+
+  test('shows the reason on the Result when it is opened again', async () => {
+    await failAfterClosing(ErrorCode.MODEL_UNAVAILABLE);
+
+    await pressButton('View');
+
+    expect(screen.getByText(/^The AI is unavailable/)).toBeOnTheScreen();
+  });
+
+  test('does not open Upgrade at the daily limit', async () => {
+    await failAfterClosing(ErrorCode.QUOTA_EXCEEDED);
+
+    expect(screen).toHavePathname('/');
+  });
+});
+
 describe('export', () => {
   test('field report 21: two consecutive exports both write their files', async () => {
     const { services } = await renderAiResult('ocr', { text: 'First' });
