@@ -1,5 +1,5 @@
 import { selectionAsync } from 'expo-haptics';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useServices } from '../../contexts/ServicesContext';
 import { useStores } from '../../contexts/StoresContext';
 import { updateCard } from '../../utils/flashcards/cardUpdates';
@@ -24,6 +24,7 @@ export function usePracticeSession(scan) {
   const { scans } = useStores();
   const [session, setSession] = useState(() => createSession(getDueCards(scan, clock.now())));
   const [isCoolingDown, setIsCoolingDown] = useState(false);
+  const isSavingRef = useRef(false);
   const summary = summarizeSession(session, scan.flashcards);
 
   useEffect(() => {
@@ -34,8 +35,18 @@ export function usePracticeSession(scan) {
     return () => clearTimeout(timer);
   }, [isCoolingDown]);
 
-  function saveProgress(cardId, progress) {
-    return scans.updateScan(scan.id, (current) => updateCard(current, cardId, progress));
+  /** Shows `nextSession` only once `progress` is stored. Ignored while another save is pending. */
+  async function saveProgress(cardId, progress, nextSession) {
+    if (isSavingRef.current) {
+      return;
+    }
+    isSavingRef.current = true;
+    try {
+      await scans.updateScan(scan.id, (current) => updateCard(current, cardId, progress));
+      setSession(nextSession);
+    } finally {
+      isSavingRef.current = false;
+    }
   }
 
   async function gradeCurrentCard(outcome) {
@@ -44,15 +55,21 @@ export function usePracticeSession(scan) {
     }
     const [card] = summary.queue;
     setIsCoolingDown(true);
-    setSession(addGrade(session, card, outcome));
     selectionAsync();
-    await saveProgress(card.id, gradeCard(card, outcome, clock.now()));
+    await saveProgress(
+      card.id,
+      gradeCard(card, outcome, clock.now()),
+      addGrade(session, card, outcome),
+    );
   }
 
   function undoGrade() {
     const { lastGrade } = summary;
-    setSession(removeGrade(session, lastGrade));
-    return saveProgress(lastGrade.cardId, lastGrade.previousProgress);
+    return saveProgress(
+      lastGrade.cardId,
+      lastGrade.previousProgress,
+      removeGrade(session, lastGrade),
+    );
   }
 
   return {

@@ -79,6 +79,26 @@ describe('practice', () => {
     expect(screen.getByText(/out of space/)).toBeOnTheScreen();
   });
 
+  test('stays on the card whose outcome cannot be saved', async () => {
+    const { services } = await renderFlashcards();
+    await pressButtons('Question: Q1');
+    rejectNextWrite(services);
+
+    await pressButtons('Knew it');
+
+    expect(getButton('Answer: A1')).toBeOnTheScreen();
+  });
+
+  test('keeps the grade whose undo cannot be saved', async () => {
+    const { services } = await renderFlashcards();
+    await pressButtons('Knew it');
+    rejectNextWrite(services);
+
+    await pressButtons('Undo the last answer');
+
+    expect(getButton('Question: Q2')).toBeOnTheScreen();
+  });
+
   test('restarts only the missed cards', async () => {
     await renderFlashcards();
 
