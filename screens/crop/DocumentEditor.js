@@ -6,12 +6,19 @@ import { PageEditor } from './PageEditor';
 import { PageOrder } from './PageOrder';
 import { SaveProgress } from './SaveProgress';
 import { useDocumentSave } from './useDocumentSave';
+import { usePageSelection } from './usePageSelection';
 
 export function DocumentEditor({ scan }) {
   const [isReordering, setIsReordering] = useState(false);
   const { progress, saveDocument, cancelSave } = useDocumentSave(scan.id);
   const confirmLeave = useConfirmLeaveDocument();
   const pages = getEditablePages(scan);
+  const { pageIndex, selectIndex, followPage } = usePageSelection(pages);
+
+  function startReordering() {
+    followPage();
+    setIsReordering(true);
+  }
 
   // Going back ends the innermost activity first.
   useLeaveGuard(() => {
@@ -36,7 +43,9 @@ export function DocumentEditor({ scan }) {
     <PageEditor
       scanId={scan.id}
       pages={pages}
-      onReorder={() => setIsReordering(true)}
+      pageIndex={pageIndex}
+      onSelectIndex={selectIndex}
+      onReorder={startReordering}
       onSave={saveDocument}
     />
   );

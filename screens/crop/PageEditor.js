@@ -17,14 +17,12 @@ import { PageStrip } from './PageStrip';
 import { PageTools } from './PageTools';
 import { usePageActions } from './usePageActions';
 
-export function PageEditor({ scanId, pages, onReorder, onSave }) {
+export function PageEditor({ scanId, pages, pageIndex, onSelectIndex, onReorder, onSave }) {
   const { t } = useTranslation();
-  const [selectedIndex, setSelectedIndex] = useState(0);
   // 'drag' and 'buttons' both edit the corners; 'preview' shows the result.
   const [tool, setTool] = useState('drag');
   const [cornerViewIndex, setCornerViewIndex] = useState(0);
 
-  const pageIndex = Math.min(selectedIndex, pages.length - 1);
   const page = pages[pageIndex];
   const actions = usePageActions({ scanId, pages, pageIndex });
   const isPreviewShown = tool === 'preview' && getCornersProblem(page) === null;
@@ -37,7 +35,7 @@ export function PageEditor({ scanId, pages, onReorder, onSave }) {
 
   function addPage() {
     // Selects the new page as soon as it exists.
-    setSelectedIndex(pages.length);
+    onSelectIndex(pages.length);
     actions.addPage();
   }
 
@@ -100,12 +98,7 @@ export function PageEditor({ scanId, pages, onReorder, onSave }) {
           onReorder={onReorder}
         />
       )}
-      <PageStrip
-        pages={pages}
-        selectedIndex={pageIndex}
-        onSelect={setSelectedIndex}
-        onAdd={addPage}
-      >
+      <PageStrip pages={pages} selectedIndex={pageIndex} onSelect={onSelectIndex} onAdd={addPage}>
         {pages.some(({ filter }) => filter !== page.filter) && (
           <TextButton label={t('document.applyToAll')} onPress={actions.applyFilterToAll} />
         )}

@@ -118,6 +118,27 @@ test('a button moves a page down', async () => {
   expect(getPages()).toEqual([...scan.draftPages].reverse());
 });
 
+test('shows the same page at its new index after reordering', async () => {
+  await openCrop({ pageCount: 3, createUri: undefined });
+  await pressControl('Page 2', 'tab');
+  await pressControl('Reorder');
+  await pressControl('Move page 2 down');
+
+  await pressControl('Done');
+
+  expect(screen.getByRole('heading', { name: 'Page 3 of 3' })).toBeOnTheScreen();
+});
+
+test('shows the next page after a deletion', async () => {
+  await openCrop({ pageCount: 3, createUri: undefined });
+  await pressControl('Page 2', 'tab');
+  await pressControl('Delete page');
+
+  await pressControl('Delete');
+
+  expect(screen.getByRole('heading', { name: 'Page 2 of 2' })).toBeOnTheScreen();
+});
+
 test('deletes the page shown after asking', async () => {
   const { scan, getPages } = await openCrop({ pageCount: 2 });
   await pressControl('Delete page');
