@@ -1,5 +1,6 @@
 import { act, screen } from 'expo-router/testing-library';
 import ImageDecoder from '../../../screens/camera/barcode/decoder/ImageDecoder';
+import { VIN_DECODING_TIMEOUT_MS } from '../../../screens/camera/vehicle/useVinImport';
 import { createFakeServices } from '../../support/createFakeServices';
 import { advanceTimers, renderApp } from '../../support/renderApp';
 import { createPhotoUri } from '../../support/seedScan';
@@ -75,6 +76,14 @@ describe('gallery import', () => {
 
     await act(() => decoder.onDecode([{ typeName: 'Code39', text: 'PART-12345' }]));
     await advanceTimers();
+
+    expect(services.backend.analyze).toHaveBeenCalledTimes(1);
+  });
+
+  test('analyzes an image on which the decoder hangs after VIN_DECODING_TIMEOUT_MS', async () => {
+    const { services } = await startImport();
+
+    await advanceTimers(VIN_DECODING_TIMEOUT_MS);
 
     expect(services.backend.analyze).toHaveBeenCalledTimes(1);
   });

@@ -19,9 +19,9 @@ const WEB_VIEW_OPTIONS = { useExpoDOMWebView: Platform.OS !== 'ios' };
 /**
  * Returns `decodeImage(uri)` and the `decoderView` to render, which exists only during a call.
  * `decodeImage` resolves to the distinct `{ format, rawValue }` codes of the image, or to null if
- * the component unmounts first.
+ * the component unmounts first. It rejects with TIMEOUT after `timeoutMs`.
  */
-export function useImageDecoder() {
+export function useImageDecoder({ timeoutMs = DECODING_TIMEOUT_MS } = {}) {
   const { images } = useServices();
   const [request, setRequest] = useState(null);
 
@@ -31,7 +31,7 @@ export function useImageDecoder() {
     const { bytes } = await images.createPng(uri, { maxLongSidePx: MAX_IMAGE_LONG_SIDE_PX });
     const decoding = new Promise((resolve, reject) => setRequest({ bytes, resolve, reject }));
     try {
-      const symbols = await rejectAfterTimeout(decoding, DECODING_TIMEOUT_MS);
+      const symbols = await rejectAfterTimeout(decoding, timeoutMs);
       return symbols && normalizeSymbols(symbols);
     } finally {
       setRequest(null);
