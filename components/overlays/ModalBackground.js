@@ -1,10 +1,9 @@
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
-import { useOverlayStore } from '../../contexts/OverlayContext';
+import { useHasModal } from '../../hooks/useHasModal';
 
 /** Hides `children` from TalkBack while a modal is open. Only iOS reads the modal's `aria-modal`. */
 export function ModalBackground({ children }) {
-  const hasModal = useStore(useOverlayStore(), (state) => state.modal !== null);
+  const hasModal = useHasModal();
 
   return (
     <View

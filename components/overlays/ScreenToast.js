@@ -1,6 +1,5 @@
 import { useIsFocused } from 'expo-router';
-import { useStore } from 'zustand';
-import { useOverlayStore } from '../../contexts/OverlayContext';
+import { useHasModal } from '../../hooks/useHasModal';
 import { Toast } from './Toast';
 
 /**
@@ -9,6 +8,6 @@ import { Toast } from './Toast';
  */
 export function ScreenToast({ position }) {
   const isFocused = useIsFocused();
-  const hasModal = useStore(useOverlayStore(), (state) => state.modal !== null);
+  const hasModal = useHasModal();
   return isFocused && !hasModal && <Toast position={position} />;
 }

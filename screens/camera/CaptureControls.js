@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ScreenToast } from '../../components/overlays/ScreenToast';
 import { Spinner } from '../../components/Spinner';
 import { SPACING } from '../../constants/tokens';
+import { useHasModal } from '../../hooks/useHasModal';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useToast } from '../../hooks/useToast';
 import { CameraButton } from './CameraButton';
@@ -63,6 +64,9 @@ export function CaptureControls({
     onBusyChange,
     importLimit,
   });
+  // An import stays busy behind its dialog, but then it waits for the user.
+  const hasModal = useHasModal();
+  const isSpinnerShown = isBusy && !hasModal;
   useLeaveGuard(confirmLeave);
 
   const showLimit = () => showToast(limitMessage);
@@ -79,7 +83,7 @@ export function CaptureControls({
   }
   if (permission !== 'granted' || hasError) {
     return (
-      <CameraUnavailable isImporting={isBusy} onImport={handleImport}>
+      <CameraUnavailable isImporting={isSpinnerShown} onImport={handleImport}>
         {fallbackActions}
       </CameraUnavailable>
     );
@@ -112,12 +116,12 @@ export function CaptureControls({
             <Shutter
               label={shutterLabel}
               icon={shutterIcon}
-              isBusy={isBusy}
+              isBusy={isSpinnerShown}
               disabled={!isReady}
               onPress={limitMessage ? showLimit : pressShutter}
             />
           )}
-          {!hasShutter && isBusy && <Spinner color="onFill" size="large" />}
+          {!hasShutter && isSpinnerShown && <Spinner color="onFill" size="large" />}
           <View style={styles.side}>{trailing}</View>
         </View>
       </View>

@@ -70,6 +70,14 @@ describe('gallery import', () => {
     expect(screen.UNSAFE_queryByType(ImageDecoder)).toBeNull();
   });
 
+  test('hides the spinner while "No code found" is shown', async () => {
+    await startImport();
+
+    await finishDecoding([]);
+
+    expect(screen.queryByLabelText('Loading', { includeHiddenElements: true })).toBeNull();
+  });
+
   test('shows a message after DECODING_TIMEOUT_MS', async () => {
     await startImport();
 
