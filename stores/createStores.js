@@ -7,6 +7,7 @@ import { createBarcodeCollection } from './barcodes/createBarcodeCollection.js';
 import { createLifecycle } from './createLifecycle.js';
 import { createDeletionStore } from './deletion/createDeletionStore.js';
 import { createDocumentStore } from './documents/createDocumentStore.js';
+import { createImageImportStore } from './imageImport/createImageImportStore.js';
 import { createPaletteStore } from './palettes/createPaletteStore.js';
 import { createPurchaseStore } from './purchases/createPurchaseStore.js';
 import { createScanStore } from './scans/createScanStore.js';
@@ -51,7 +52,13 @@ export function createStores(services) {
   }
 
   const deletion = createDeletionStore({ ...core, backup, resetStores });
-  const allStores = [...Object.values(dataStores), deletion, createTextExtraction(core)];
+  const imageImport = createImageImportStore(core);
+  const allStores = [
+    ...Object.values(dataStores),
+    deletion,
+    imageImport,
+    createTextExtraction(core),
+  ];
   const lifecycle = createLifecycle(allStores, services.crashReporter);
 
   function stop() {
@@ -63,6 +70,7 @@ export function createStores(services) {
     ...dataStores,
     barcodeCollection: createBarcodeCollection(core),
     deletion,
+    imageImport,
     queryClient,
     load: lifecycle.load,
     start: lifecycle.start,

@@ -25,6 +25,7 @@ import { useCaptureActions } from './useCaptureActions';
  * - `onPhoto([uri])` gets the shutter's photo and `onImport(uris)` up to `importLimit` gallery
  *   images. The files are removed when the handler's promise settles. `onShutter()` replaces the
  *   photo. With neither, there is no shutter.
+ * - `importTarget` holds the route parameters that restore the open draft after a relaunch.
  * - `limitMessage` refuses the shutter and the import with that text.
  * - `onBusyChange(isBusy)` brackets a capture or an import, the open picker included.
  * - `confirmLeave()` is asked before closing and before a mode change.
@@ -42,6 +43,7 @@ export function CaptureControls({
   onImport,
   onBusyChange,
   importLimit = 1,
+  importTarget,
   limitMessage,
   confirmLeave,
   isModeLocked,
@@ -63,6 +65,7 @@ export function CaptureControls({
     onImport,
     onBusyChange,
     importLimit,
+    importTarget,
   });
   // An import stays busy behind its dialog, but then it waits for the user.
   const hasModal = useHasModal();
@@ -74,7 +77,7 @@ export function CaptureControls({
 
   async function selectMode(nextMode) {
     if (!isBusy && (!confirmLeave || (await confirmLeave()))) {
-      router.setParams({ mode: nextMode, scanId: undefined });
+      router.setParams({ mode: nextMode, scanId: undefined, draftId: undefined });
     }
   }
 

@@ -1,13 +1,22 @@
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useServices } from '../../contexts/ServicesContext';
+import { useStores } from '../../contexts/StoresContext';
 import { useGuardedAction } from '../../hooks/useGuardedAction';
 import { useCamera } from './CameraContext';
 
 /** Runs the shutter and the gallery import one at a time, and removes their temporary files. */
-export function useCaptureActions({ onPhoto, onShutter, onImport, onBusyChange, importLimit }) {
-  const { files, imagePicker } = useServices();
-  const { capturePhoto } = useCamera();
+export function useCaptureActions({
+  onPhoto,
+  onShutter,
+  onImport,
+  onBusyChange,
+  importLimit,
+  importTarget,
+}) {
+  const { files } = useServices();
+  const { imageImport } = useStores();
+  const { mode, capturePhoto } = useCamera();
   const [isBusy, setIsBusy] = useState(false);
 
   const runExclusively = useGuardedAction(async (task) => {
@@ -38,17 +47,20 @@ export function useCaptureActions({ onPhoto, onShutter, onImport, onBusyChange, 
     });
 
   const importImages = () =>
-    runExclusively(async () =>
-      consumeUris(await imagePicker.pickImages({ limit: importLimit }), onImport),
-    );
+    runExclusively(async () => {
+      const target = { mode, ...importTarget };
+      await consumeUris(await imageImport.pickImages({ limit: importLimit, target }), onImport);
+    });
 
   // Android can destroy the activity behind the picker; the choice then arrives here.
   const importPendingImages = useEffectEvent((uris) =>
     runExclusively(() => consumeUris(uris, onImport)),
   );
   useEffect(() => {
-    imagePicker.getPendingImages().then((uris) => uris.length > 0 && importPendingImages(uris));
-  }, [imagePicker]);
+    imageImport
+      .takePendingImages(mode)
+      .then((uris) => uris.length > 0 && importPendingImages(uris));
+  }, [imageImport, mode]);
 
   return { isBusy, pressShutter, importImages };
 }

@@ -18,12 +18,14 @@ import { usePageCapture } from './usePageCapture';
 const LIMIT = { maxPageCount: MAX_DOCUMENT_PAGE_COUNT };
 
 /** Captures pages. With `editedScanId`, Crop opened the camera and gets the pages back. */
-export function PageCapture({ editedScanId }) {
+export function PageCapture({ editedScanId, draftId }) {
   const { t } = useTranslation();
   const router = useRouter();
   const goBack = useGoBack();
   const confirmLeaveDocument = useConfirmLeaveDocument();
-  const { scan, progress, addPages, resumeDraft, cancelImport } = usePageCapture(editedScanId);
+  const { scan, progress, addPages, resumeDraft, cancelImport } = usePageCapture(
+    editedScanId ?? draftId,
+  );
   const [isBusy, setIsBusy] = useState(false);
   const pages = getEditablePages(scan);
   const isFull = pages.length >= MAX_DOCUMENT_PAGE_COUNT;
@@ -78,6 +80,7 @@ export function PageCapture({ editedScanId }) {
       onImport={addPages}
       onBusyChange={setIsBusy}
       importLimit={MAX_DOCUMENT_PAGE_COUNT - pages.length}
+      importTarget={isFromCrop ? { scanId: scan.id } : { draftId: scan?.id }}
       limitMessage={isFull && t('document.pageLimit', LIMIT)}
       confirmLeave={scan && !isFromCrop ? confirmLeave : undefined}
       isModeLocked={isFromCrop}

@@ -25,6 +25,7 @@ export function PageRetake({ scanId, pageId }) {
       guide={<FramingGuide />}
       onPhoto={retakePage}
       onImport={retakePage}
+      importTarget={{ scanId, retakePageId: pageId }}
     />
   );
 }

@@ -1,3 +1,4 @@
+import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MODES } from '../../../constants/modes';
@@ -12,8 +13,12 @@ export function PhotoCapture(controlProps) {
   const { t } = useTranslation();
   const { mode } = useCamera();
   const { maxPageCount } = MODES[mode];
-  const { pageCount, analyzePhotos, addPages, analyzePages } = usePhotoScan(mode);
-  const [isMultiPage, setIsMultiPage] = useState(false);
+  const params = useLocalSearchParams();
+  const { draftId, pageCount, analyzePhotos, addPages, analyzePages } = usePhotoScan(
+    mode,
+    params.draftId,
+  );
+  const [isMultiPage, setIsMultiPage] = useState(pageCount > 0);
   const [isBusy, setIsBusy] = useState(false);
   const handlePhotos = isMultiPage ? addPages : analyzePhotos;
 
@@ -45,6 +50,7 @@ export function PhotoCapture(controlProps) {
       onImport={handlePhotos}
       onBusyChange={setIsBusy}
       importLimit={maxPageCount - pageCount}
+      importTarget={{ draftId }}
       limitMessage={pageCount >= maxPageCount && t('camera.pageLimit', { maxPageCount })}
       trailing={pageCount > 0 ? nextButton : multiPageSwitch}
       {...controlProps}

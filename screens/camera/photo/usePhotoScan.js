@@ -5,11 +5,11 @@ import { useOpenAnalysis } from '../../../hooks/useOpenAnalysis';
 import { useScan } from '../../../hooks/useScan';
 
 /** Saves photos as a scan of the AI tool `mode`, at once or page by page, and analyzes it. */
-export function usePhotoScan(mode) {
+export function usePhotoScan(mode, initialDraftId) {
   const { t } = useTranslation();
   const { scans } = useStores();
   const openAnalysis = useOpenAnalysis();
-  const [draftId, setDraftId] = useState(null);
+  const [draftId, setDraftId] = useState(initialDraftId);
   const draft = useScan(draftId);
 
   function createDraft(sourceUris, fields) {
@@ -35,6 +35,7 @@ export function usePhotoScan(mode) {
   }
 
   return {
+    draftId,
     pageCount: draft?.imageUris.length ?? 0,
     analyzePhotos,
     addPages,
