@@ -6,10 +6,16 @@ import { startStores } from '../support/startStores';
 
 /** Longer than the Undo period and the first retries. */
 const SETTLE_DURATION_MS = 20_000;
-const IMAGE = { bytes: Uint8Array.of(1, 2, 3), width: 1, height: 1 };
+const IMAGE = {
+  bytes: Uint8Array.of(1, 2, 3),
+  thumbnailBytes: Uint8Array.of(4),
+  width: 1,
+  height: 1,
+};
 
 function createServices() {
-  const services = createFakeServices({ images: { createJpeg: async () => IMAGE } });
+  const images = { createJpeg: async () => IMAGE, createJpegWithThumbnail: async () => IMAGE };
+  const services = createFakeServices({ images });
   const savedRequestIds = new Set();
   const { setItem } = services.keyValueStorage;
   services.keyValueStorage.setItem = (key, value) => {

@@ -37,8 +37,19 @@ export function createFakeImages(files) {
     return { bytes, width, height };
   }
 
+  async function createJpegWithThumbnail(uri, { maxLongSidePx, thumbnailLongSidePx }) {
+    const photo = await convertImage(uri, { maxLongSidePx }, ImageFormat.JPEG);
+    const thumbnail = await convertImage(
+      uri,
+      { maxLongSidePx: thumbnailLongSidePx },
+      ImageFormat.JPEG,
+    );
+    return { ...photo, thumbnailBytes: thumbnail.bytes };
+  }
+
   return {
     createJpeg: (uri, options) => convertImage(uri, options, ImageFormat.JPEG),
+    createJpegWithThumbnail,
     createPng: (uri, options) => convertImage(uri, options, ImageFormat.PNG),
   };
 }

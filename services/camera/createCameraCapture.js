@@ -3,7 +3,7 @@ import { ErrorCode } from '../../functions/shared/errorCodes.js';
 import { AppError } from '../../utils/AppError.js';
 import { createSerialQueue } from '../../utils/createSerialQueue.js';
 import { rejectAfterTimeout } from '../../utils/rejectAfterTimeout.js';
-import { renderImage } from '../images/renderImage';
+import { runWithImageContext } from '../images/runWithImageContext';
 import { readAndRemoveUri } from '../readAndRemoveUri';
 import { rethrowStorageError } from '../rethrowStorageError';
 
@@ -14,14 +14,13 @@ export const RECONFIGURATION_DELAY_MS = 600;
 /** The photo is encoded again before it is stored. */
 const PHOTO_QUALITY = 0.92;
 
-function addCenterCrop(context, { width, height }, sizePx) {
-  context.crop({
+function getCenterSquare({ width, height }, sizePx) {
+  return {
     originX: Math.floor((width - sizePx) / 2),
     originY: Math.floor((height - sizePx) / 2),
     width: sizePx,
     height: sizePx,
-  });
-  return true;
+  };
 }
 
 function rethrowAsCaptureFailure(error) {
@@ -57,9 +56,10 @@ export function createCameraCapture({ files, getCameraView }) {
       const options = { pictureRef: true, shutterSound: false };
       const picture = await getCameraView().takePictureAsync(options);
       try {
-        const { uri } = await renderImage(picture, {
-          addTransforms: (context, size) => addCenterCrop(context, size, sizePx),
-          save: (image) => image.saveAsync({ format: SaveFormat.PNG }),
+        const { uri } = await runWithImageContext(picture, async (context, renderImage) => {
+          context.crop(getCenterSquare(await renderImage(), sizePx));
+          const croppedImage = await renderImage();
+          return croppedImage.saveAsync({ format: SaveFormat.PNG });
         });
         return await readAndRemoveUri(files, uri);
       } finally {

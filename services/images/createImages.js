@@ -8,19 +8,25 @@ import { scaleToLongSide } from '../../utils/image/scaleToLongSide.js';
 import { readAndRemoveUri } from '../readAndRemoveUri';
 import { rethrowStorageError } from '../rethrowStorageError';
 import { flattenOntoWhite } from './flattenOntoWhite';
-import { renderImage } from './renderImage';
+import { runWithImageContext } from './runWithImageContext';
 
 /** The lower values serve only an image that exceeds MAX_IMAGE_BYTES at JPEG_QUALITY. */
 const JPEG_QUALITIES = [JPEG_QUALITY, 0.6, 0.4];
 const JPEG_SIGNATURE = [0xff, 0xd8, 0xff];
 const SKIA_FORMATS = { [SaveFormat.JPEG]: ImageFormat.JPEG, [SaveFormat.PNG]: ImageFormat.PNG };
 
-function addDownscale(context, { width, height }, maxLongSidePx) {
-  if (Math.max(width, height) <= maxLongSidePx) {
-    return false;
+async function encodeJpeg({ encode, width, height }) {
+  for (const quality of JPEG_QUALITIES) {
+    const bytes = await encode(SaveFormat.JPEG, quality);
+    if (bytes.length <= MAX_IMAGE_BYTES) {
+      return { bytes, width, height };
+    }
   }
-  context.resize(scaleToLongSide({ width, height }, maxLongSidePx));
-  return true;
+  throw new Error(`The JPEG exceeds MAX_IMAGE_BYTES=${MAX_IMAGE_BYTES} at every quality`);
+}
+
+async function encodePng({ encode, width, height }) {
+  return { bytes: await encode(SaveFormat.PNG, 1), width, height };
 }
 
 function rethrowAsUnreadable(error) {
@@ -56,36 +62,42 @@ export function createImages({ files }) {
     return flattenOntoWhite(pngBytes, SKIA_FORMATS[format], Math.round(quality * 100));
   }
 
-  /** `createBytes(encode)` calls `encode(format, quality)` as often as it needs. */
-  function convertImage(uri, maxLongSidePx, createBytes) {
+  /**
+   * Decodes `uri` once and resolves to `convert(downscale)`. Each `downscale(maxLongSidePx)` reduces
+   * the previous one's image and resolves to `{ width, height, encode(format, quality) }`.
+   */
+  function convertImage(uri, convert) {
     return enqueue(async () => {
       const encodeImage = (await isJpegFile(uri)) ? saveToBytes : flattenToBytes;
-      return renderImage(uri, {
-        addTransforms: (context, size) => addDownscale(context, size, maxLongSidePx),
-        save: async (image) => ({
-          bytes: await createBytes((format, quality) => encodeImage(image, format, quality)),
-          width: image.width,
-          height: image.height,
-        }),
+      return runWithImageContext(uri, async (context, renderImage) => {
+        let image = await renderImage();
+        return convert(async (maxLongSidePx) => {
+          if (Math.max(image.width, image.height) > maxLongSidePx) {
+            context.resize(scaleToLongSide(image, maxLongSidePx));
+            image = await renderImage();
+          }
+          const encode = (format, quality) => encodeImage(image, format, quality);
+          return { width: image.width, height: image.height, encode };
+        });
       });
     }).catch(rethrowAsUnreadable);
   }
 
   function createJpeg(uri, { maxLongSidePx }) {
-    return convertImage(uri, maxLongSidePx, async (encode) => {
-      for (const quality of JPEG_QUALITIES) {
-        const bytes = await encode(SaveFormat.JPEG, quality);
-        if (bytes.length <= MAX_IMAGE_BYTES) {
-          return bytes;
-        }
-      }
-      throw new Error(`The JPEG exceeds MAX_IMAGE_BYTES=${MAX_IMAGE_BYTES} at every quality`);
+    return convertImage(uri, async (downscale) => encodeJpeg(await downscale(maxLongSidePx)));
+  }
+
+  function createJpegWithThumbnail(uri, { maxLongSidePx, thumbnailLongSidePx }) {
+    return convertImage(uri, async (downscale) => {
+      const photo = await encodeJpeg(await downscale(maxLongSidePx));
+      const thumbnail = await encodeJpeg(await downscale(thumbnailLongSidePx));
+      return { ...photo, thumbnailBytes: thumbnail.bytes };
     });
   }
 
   function createPng(uri, { maxLongSidePx }) {
-    return convertImage(uri, maxLongSidePx, (encode) => encode(SaveFormat.PNG, 1));
+    return convertImage(uri, async (downscale) => encodePng(await downscale(maxLongSidePx)));
   }
 
-  return { createJpeg, createPng };
+  return { createJpeg, createJpegWithThumbnail, createPng };
 }

@@ -10,35 +10,38 @@ export function createScanFiles({ files, images, createId }) {
     return path;
   }
 
-  async function storeThumbnail(scanId, imagePath) {
-    const { bytes } = await images.createJpeg(files.getFileUri(imagePath), {
-      maxLongSidePx: THUMBNAIL_LONG_SIDE_PX,
-    });
-    return storeFile(scanId, 'jpg', bytes);
-  }
-
-  /** Stores an upright, downscaled copy of `sourceUri`. The source stays. */
-  async function storePhoto(scanId, sourceUri) {
-    const { bytes, width, height } = await images.createJpeg(sourceUri, {
-      maxLongSidePx: MAX_IMAGE_LONG_SIDE_PX,
-    });
-    return { imageUri: await storeFile(scanId, 'jpg', bytes), width, height };
-  }
-
-  /** Stores a photo together with its thumbnail. */
+  /** Stores an upright, downscaled copy of `sourceUri`, and its thumbnail. The source stays. */
   async function storeImage(scanId, sourceUri) {
-    const photo = await storePhoto(scanId, sourceUri);
-    return { ...photo, thumbnailUri: await storeThumbnail(scanId, photo.imageUri) };
+    const { bytes, thumbnailBytes, width, height } = await images.createJpegWithThumbnail(
+      sourceUri,
+      { maxLongSidePx: MAX_IMAGE_LONG_SIDE_PX, thumbnailLongSidePx: THUMBNAIL_LONG_SIDE_PX },
+    );
+    const imageUri = await storeFile(scanId, 'jpg', bytes);
+    return {
+      imageUri,
+      width,
+      height,
+      thumbnailUri: await storeFile(scanId, 'jpg', thumbnailBytes),
+    };
   }
 
-  /** Stores each source in order and returns the paths. */
+  /** Stores each source as storeImage does, but without a thumbnail, and returns the paths. */
   async function storePhotos(scanId, sourceUris) {
     const imageUris = [];
-    for (const sourceUri of sourceUris) {
-      const { imageUri } = await storePhoto(scanId, sourceUri);
-      imageUris.push(imageUri);
+    for (const uri of sourceUris) {
+      const { bytes } = await images.createJpeg(uri, { maxLongSidePx: MAX_IMAGE_LONG_SIDE_PX });
+      imageUris.push(await storeFile(scanId, 'jpg', bytes));
     }
     return imageUris;
+  }
+
+  /** Returns the image fields of a new scan, whose thumbnail shows the first source. */
+  async function storeScanImages(scanId, [firstUri, ...otherUris]) {
+    if (!firstUri) {
+      return { imageUris: [], thumbnailUri: null };
+    }
+    const { imageUri, thumbnailUri } = await storeImage(scanId, firstUri);
+    return { imageUris: [imageUri, ...(await storePhotos(scanId, otherUris))], thumbnailUri };
   }
 
   /** The record is already saved, so a failed removal must not fail the update. */
@@ -50,9 +53,9 @@ export function createScanFiles({ files, images, createId }) {
 
   return {
     storeFile,
-    storeThumbnail,
     storeImage,
     storePhotos,
+    storeScanImages,
     removeUnreferencedFiles,
     removeDirectory: (scanId) => files.removePath(getScanDirectory(scanId)),
   };

@@ -34,16 +34,8 @@ export function createScanStore({ services }) {
   /** Stores `sourceUris`, then the record. Pass `id` when files were stored under it beforehand. */
   async function createScan({ id = createId(), ...fields }, { sourceUris = [] } = {}) {
     try {
-      const imageUris = await scanFiles.storePhotos(id, sourceUris);
-      const thumbnailUri =
-        imageUris.length > 0 ? await scanFiles.storeThumbnail(id, imageUris[0]) : null;
-      const scan = createScanRecord({
-        id,
-        createdAt: clock.now(),
-        imageUris,
-        thumbnailUri,
-        ...fields,
-      });
+      const imageFields = await scanFiles.storeScanImages(id, sourceUris);
+      const scan = createScanRecord({ id, createdAt: clock.now(), ...imageFields, ...fields });
       return await enqueueWrite(() => commitScan(scan));
     } catch (error) {
       await scanFiles.removeDirectory(id);
@@ -117,7 +109,6 @@ export function createScanStore({ services }) {
     storeFile: scanFiles.storeFile,
     storeImage: scanFiles.storeImage,
     storePhotos: scanFiles.storePhotos,
-    storeThumbnail: scanFiles.storeThumbnail,
     deleteScans: deletion.deleteScans,
     purgeDeletedScans: deletion.purgeDeletedScans,
     addPurgeHandler: deletion.addPurgeHandler,

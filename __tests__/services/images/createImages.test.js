@@ -85,6 +85,41 @@ test('createJpeg encodes a PNG as JPEG', async () => {
   expect((await sharp(Buffer.from(bytes)).metadata()).format).toBe('jpeg');
 });
 
+describe('createJpegWithThumbnail', () => {
+  const thumbnailOptions = { ...OPTIONS, thumbnailLongSidePx: 10 };
+
+  test('encodes the photo and the thumbnail at their own sizes', async () => {
+    const uri = await writeSource(createImage({ width: 400, height: 200 }).jpeg());
+
+    const { bytes, thumbnailBytes } = await images.createJpegWithThumbnail(uri, thumbnailOptions);
+
+    const metadata = await Promise.all(
+      [bytes, thumbnailBytes].map((jpegBytes) => sharp(Buffer.from(jpegBytes)).metadata()),
+    );
+    expect(metadata).toMatchObject([
+      { width: 100, height: 50 },
+      { width: 10, height: 5 },
+    ]);
+  });
+
+  test('puts the thumbnail of a transparent image onto white', async () => {
+    const uri = await writeSource(createImage({ background: '#00000000' }).png());
+
+    const { thumbnailBytes } = await images.createJpegWithThumbnail(uri, thumbnailOptions);
+
+    expect(await readFirstPixel(thumbnailBytes)).toEqual([255, 255, 255]);
+  });
+
+  test('decodes the source once', async () => {
+    const uri = await writeSource(createImage().jpeg());
+    jest.spyOn(ImageManipulator, 'manipulate');
+
+    await images.createJpegWithThumbnail(uri, thumbnailOptions);
+
+    expect(ImageManipulator.manipulate).toHaveBeenCalledTimes(1);
+  });
+});
+
 test('createPng keeps exact colors', async () => {
   const uri = await writeSource(createImage({ background: '#D8432F' }).png());
 
