@@ -9,14 +9,16 @@ const CANCELLATION_TOLERANCE = new Decimal('1e-70');
 const MAX_DECIMAL_EXPONENT = 30;
 const MAX_POWER_EXPONENT = 1000;
 
-const CONSTANTS = { pi: Decimal.acos(-1), e: Decimal.exp(1) };
+export const CONSTANTS = { pi: Decimal.acos(-1), e: Decimal.exp(1) };
 
 /** The expression has no value: it divides by zero. */
 export class DivisionByZeroError extends Error {}
 /** The value is complex, or outside the range in which the check is reliable. */
 export class UnsupportedValueError extends Error {}
+/** The argument of a root, a power or a logarithm is outside its real domain. */
+export class NonRealValueError extends UnsupportedValueError {}
 
-function addTerms(left, right) {
+export function addTerms(left, right) {
   const sum = left.plus(right);
   return sum.abs().lte(left.abs().times(CANCELLATION_TOLERANCE)) ? new Decimal(0) : sum;
 }
@@ -39,6 +41,10 @@ function raiseToPower(base, exponent) {
   return base.pow(exponent);
 }
 
+export function exponentiate(exponent) {
+  return raiseToPower(CONSTANTS.e, exponent);
+}
+
 const OPERATIONS = {
   add: addTerms,
   subtract: subtractTerms,
@@ -50,7 +56,7 @@ const OPERATIONS = {
   sqrt: (value) => value.sqrt(),
   cbrt: (value) => value.cbrt(),
   abs: (value) => value.abs(),
-  exp: (value) => raiseToPower(CONSTANTS.e, value),
+  exp: exponentiate,
   ln: (value) => value.ln(),
   log10: (value) => value.log(10),
 };
@@ -73,8 +79,24 @@ function evaluateNode(node, variables) {
 /** Evaluates a tree from parseExpression. `variables` and the result hold Decimal values. */
 export function evaluateExpression(node, variables = {}) {
   const value = evaluateNode(node, variables);
-  if (!value.isFinite() || Math.abs(value.e) > MAX_DECIMAL_EXPONENT) {
-    throw new UnsupportedValueError(`The value of a ${node.type} is not real or is out of range`);
+  if (!value.isFinite()) {
+    throw new NonRealValueError(`The value of a ${node.type} is not real`);
+  }
+  if (Math.abs(value.e) > MAX_DECIMAL_EXPONENT) {
+    throw new UnsupportedValueError(`The value of a ${node.type} is out of range`);
   }
   return value;
+}
+
+/** Maps each variable name of `solution` to the value of its tree. */
+export function evaluateSolution(solution) {
+  return Object.fromEntries(
+    Object.entries(solution).map(([name, valueTree]) => [name, evaluateExpression(valueTree)]),
+  );
+}
+
+/** Left minus right. A calculation has one side, which is compared with `variables.result`. */
+export function getResidual([left, right], variables) {
+  const expectedValue = right ? evaluateExpression(right, variables) : variables.result;
+  return subtractTerms(evaluateExpression(left, variables), expectedValue);
 }

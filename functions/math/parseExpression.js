@@ -3,8 +3,21 @@ import { parse } from 'mathjs/number';
 const MAX_NODE_COUNT = 200;
 /** mathjs reads a literal as a double, which holds 15 digits exactly. */
 const INEXACT_LITERAL = /[\d.]{16,}/;
-/** Readers disagree on `6/2(1 + 2)` and `1/2x`, on the extent of `√2x`, and on `1 (1/4)`. */
-const AMBIGUOUS_NOTATION = /[/÷]\s*[\d.]+\s*[a-zπ√(]|√\s*[\d.]+[a-zπ]|\d \(\d+\/\d+\)/i;
+/** Readers disagree on each of these. */
+const AMBIGUOUS_NOTATIONS = [
+  // 6/2(1 + 2) and 1/2x
+  /[/÷]\s*[\d.]+\s*[a-zπ√(]/i,
+  // 3/4 ÷ 1/2, 3/4 / 1/2 and 3/4/1/2
+  /(?:÷|\/\s|\/[\d.]+\/)\s*-?[\d.]+\/[\d.]/,
+  // √2x
+  /√\s*[\d.]+[a-zπ]/i,
+  // 2^3x and e^2x
+  /[\de]\^-?[\d.]+[a-zπ]/i,
+  // 1 (1/4)
+  /\d \(\d+\/\d+\)/,
+  // 2e-1, as 0.2 or as 2*e - 1
+  /(?<![\d.])[2-9]e[+-]\d/,
+];
 const ALLOWED_CHARACTERS = /^[a-zA-Z0-9+\-*/^(). ]+$/;
 const ALLOWED_OPERATORS = [
   'add',
@@ -76,7 +89,7 @@ export function parseExpression(text) {
   if (
     !ALLOWED_CHARACTERS.test(source) ||
     INEXACT_LITERAL.test(source) ||
-    AMBIGUOUS_NOTATION.test(text)
+    AMBIGUOUS_NOTATIONS.some((pattern) => pattern.test(text))
   ) {
     return null;
   }

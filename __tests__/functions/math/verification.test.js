@@ -1,13 +1,6 @@
 import fc from 'fast-check';
 import { parseExpression } from '../../../functions/math/parseExpression.js';
-import { parseProblem, parseSolutions } from '../../../functions/math/parseProblem.js';
-import { verifySolutions } from '../../../functions/math/verifySolutions.js';
-
-function getVerification(problemText, answerText) {
-  const problem = parseProblem(problemText);
-  const solutions = problem && parseSolutions(answerText, problem);
-  return solutions ? verifySolutions(problem, solutions) : 'unchecked';
-}
+import { getVerification } from '../support/getVerification.js';
 
 test.each([
   ['2*x + 3 = 7', 'x = 2'],
@@ -71,6 +64,11 @@ test.each([
   ['a mixed number', '1/2 + 3/4', '1 (1/4)'],
   ['an implicit product after a division', '6 ÷ 2(1 + 2)', '1'],
   ['a radical of unclear extent', '√2x = 4', 'x = 8'],
+  ['a division of fractions', '3/4 ÷ 1/2', '3/2'],
+  ['a division of fractions read from left to right', '3/4 / 1/2', '3/8'],
+  ['an exponent of unclear extent', '2^3x = 64', 'x = 2'],
+  ['a multiple of e that resembles E notation', 'ln(x + 1) = 1 + ln(2)', 'x = 2e-1'],
+  ['separate equations in one variable', '3*x = 12; 5*x = 35', 'x = 4; x = 7'],
   ['a missing double root', 'x^3 - x^2 = 0', 'x = 1'],
   ['a missing root beside a listed one', 'x^2 - 2001*x + 1001000 = 0', 'x = 1000'],
   ['a missing root at the edge of the domain', '(x - 3)*sqrt(x - 1) = 0', 'x = 3'],
@@ -129,6 +127,8 @@ test('confirms a linear equation exactly when the answer is its root', () => {
     integer,
     fc.integer({ min: -1, max: 1 }),
     (a, b, root, error) => {
+      // A multiple of 10 can be a rounded root.
+      fc.pre(error === 0 || (root + error) % 10 !== 0);
       const verification = getVerification(
         `${a}*x + ${b} = ${a * root + b}`,
         `x = ${root + error}`,
