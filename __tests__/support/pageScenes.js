@@ -37,6 +37,32 @@ export function createPageLayer(corners, paperColor = PAPER_COLOR) {
   });
 }
 
+/** Returns `layer` with each point moved by `getOffset(x, y)`, which returns `[dx, dy]`. */
+export function warpLayer(layer, getOffset) {
+  return (x, y, colorBelow) => {
+    const [dx, dy] = getOffset(x, y);
+    return layer(x - dx, y - dy, colorBelow);
+  };
+}
+
+export function createRectangleCorners({ left, top, right, bottom }) {
+  return createCorners([left, top], [right, top], [right, bottom], [left, bottom]);
+}
+
+export function createRectangleLayer(bounds, color) {
+  return createQuadrilateralLayer(createRectangleCorners(bounds), () => color);
+}
+
+/** Returns a layer with the rules of a table, each 1 pixel wide, between the given bounds. */
+export function createTableLayer({ rowHeight, columnWidth, inkColor = INK_COLOR, ...bounds }) {
+  const { left, top, right, bottom } = bounds;
+  return (x, y, colorBelow) => {
+    const isInside = x >= left && x < right + 1 && y >= top && y < bottom + 1;
+    const isOnRule = (x - left) % columnWidth < 1 || (y - top) % rowHeight < 1;
+    return isInside && isOnRule ? inkColor : colorBelow;
+  };
+}
+
 /** Returns a layer that darkens the points for which `isInShadow(x, y)` is true. */
 export function createShadowLayer(isInShadow) {
   return (x, y, colorBelow) =>

@@ -1,5 +1,6 @@
 import { extendToBorders } from './detection/extendToBorders.js';
 import { extractChannels } from './detection/extractChannels.js';
+import { findChords } from './detection/findChords.js';
 import { findLines } from './detection/findLines.js';
 import { findSegments } from './detection/findSegments.js';
 import { findSides } from './detection/findSides.js';
@@ -29,12 +30,12 @@ function orderFromTop(sides) {
 export function detectPageCorners(image) {
   const { width, height } = image;
   const segments = extractChannels(image).flatMap(findSegments);
-  const lines = findLines(segments);
+  const lines = [...findLines(segments), ...findChords(segments)];
   const pageSides = selectPageSides(findSides(lines, image), image);
   if (pageSides === null) {
     return null;
   }
-  const orderedSides = orderFromTop(extendToBorders(pageSides));
+  const orderedSides = orderFromTop(extendToBorders(pageSides, image));
   const corners = refineCorners(orderedSides).map((corner) => clampPoint(corner, image));
   return getCornersProblem({ corners, width, height }) === null ? corners : null;
 }

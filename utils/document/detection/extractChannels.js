@@ -50,13 +50,17 @@ function halveResolution(channel) {
  *
  * `values` are in quarters of an 8-bit level, and rise toward paper, which is usually brighter or
  * bluer than its background. `scale` is the size of a channel's pixel in image pixels, and
- * `weight` scales the evidence of its edges.
+ * `weight` scales the evidence of its edges. `luma` and `getImageValue(index)`, which is the
+ * channel's value at one image pixel, have the full resolution.
  */
 export function extractChannels(image) {
   const luma = computeLuma(image);
+  const coarseLuma = halveResolution(halveResolution(luma));
+  const getLuma = (index) => luma.values[index];
+  const getChroma = (index) => 4 * (image.data[4 * index + 2] - image.data[4 * index]);
   return [
-    { ...luma, weight: 1 },
-    { ...computeChroma(image), weight: 1 },
-    { ...halveResolution(halveResolution(luma)), weight: COARSE_LUMA_WEIGHT },
+    { ...luma, weight: 1, luma, getImageValue: getLuma },
+    { ...computeChroma(image), weight: 1, luma, getImageValue: getChroma },
+    { ...coarseLuma, weight: COARSE_LUMA_WEIGHT, luma, getImageValue: getLuma },
   ];
 }

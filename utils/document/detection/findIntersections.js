@@ -5,7 +5,7 @@ const MAX_CORNER_COSINE = 0.7;
 const MAX_OUTSIDE_DISTANCE_PX = 25;
 
 /** Negative outside the image. */
-function getBorderDistance({ x, y }, { width, height }) {
+export function getBorderDistance({ x, y }, { width, height }) {
   return Math.min(x, y, width - x, height - y);
 }
 

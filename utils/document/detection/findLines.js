@@ -1,3 +1,4 @@
+import { compareByStrength } from './findSegments.js';
 import {
   fitLine,
   getNormalCosine,
@@ -36,10 +37,6 @@ function isCollinear(line, { first, last }) {
   return [first, last].every(
     (point) => Math.abs(getSignedDistance(line, point)) < MERGE_DISTANCE_PX,
   );
-}
-
-function compareByStrength(first, second) {
-  return second.strength - first.strength;
 }
 
 /**

@@ -8,6 +8,10 @@ const MIN_SIDE_QUALITY = 0.15;
 const INVERSE_POLARITY_WEIGHT = 0.7;
 /** Low, so that the image border closes a page only where no visible edge does. */
 const BORDER_QUALITY = 0.16;
+/** Prefers a straight edge to a bowed one with the same support. */
+const CHORD_WEIGHT = 0.9;
+/** A bowed side must reach its corners, which an arc of a plate does not. */
+const MIN_CHORD_QUALITY = 0.6;
 
 function createBorderLines({ width, height }) {
   return [
@@ -37,8 +41,9 @@ export function findSides(edgeLines, imageSize) {
   const lines = [...edgeLines, ...createBorderLines(imageSize)];
   const sides = [];
 
-  function addSide(line, start, end, quality) {
-    if (quality >= MIN_SIDE_QUALITY) {
+  function addSide(line, start, end, support) {
+    const quality = line.isChord ? CHORD_WEIGHT * support : support;
+    if (quality >= (line.isChord ? MIN_CHORD_QUALITY : MIN_SIDE_QUALITY)) {
       const side = { line, start: start.corner, end: end.corner, quality };
       start.corner.outgoingSides.push(side);
       sides.push(side);

@@ -40,9 +40,22 @@ function refitLine(line, points) {
   return points.length < MIN_FIT_POINT_COUNT ? line : fitLine(points, line);
 }
 
+/**
+ * Moves a chord halfway to the apex of an edge that bulges outward, so that the crop neither loses
+ * the whole bulge nor takes in as much background. A chord already encloses an inward bow.
+ */
+function offsetChord(chord) {
+  const points = chord.segments.flatMap((segment) => segment.points);
+  const apexDistance = Math.min(...points.map((point) => getSignedDistance(chord, point)));
+  return { ...chord, offset: chord.offset + apexDistance / 2 };
+}
+
 function refineSide(side) {
   if (side.line.isBorder) {
     return side.line;
+  }
+  if (side.line.isChord) {
+    return offsetChord(side.line);
   }
   const points = selectEdgePoints(side);
   const line = refitLine(side.line, points);

@@ -4,19 +4,21 @@ import { computeShapePrior } from './computeShapePrior.js';
 const MIN_SCORE = 0.2;
 /** The lowest geometric mean of the four qualities that counts as a page. */
 const MIN_MEAN_QUALITY = 0.33;
+/** Above the quality of the image border and of a printed rule, neither of which shows a page. */
+const MIN_VISIBLE_QUALITY = 0.25;
 /**
- * The quality that each visible side needs, indexed by the number of sides on the image border.
+ * The quality that each visible side needs, indexed by the number of sides that are not visible.
  * Furniture and floors often show two or three edges, so fewer edges must be clearer.
  */
-const MIN_QUALITY_BY_BORDER_COUNT = [0, 0.45, 0.85];
+const MIN_QUALITY_BY_HIDDEN_COUNT = [0, 0.45, 0.85];
 
 function isRightTurn({ line: from }, { line: to }) {
   return from.normalX * to.normalY > from.normalY * to.normalX;
 }
 
 function hasEnoughVisibleEdges(sides) {
-  const visibleSides = sides.filter((side) => !side.line.isBorder);
-  const minQuality = MIN_QUALITY_BY_BORDER_COUNT[sides.length - visibleSides.length];
+  const visibleSides = sides.filter((side) => side.quality >= MIN_VISIBLE_QUALITY);
+  const minQuality = MIN_QUALITY_BY_HIDDEN_COUNT[sides.length - visibleSides.length];
   return minQuality !== undefined && visibleSides.every((side) => side.quality >= minQuality);
 }
 

@@ -10,13 +10,14 @@ const WEIGHT_SCALE = 256;
 /** Returns the highest segment weight at each position along `line`. */
 function rasterizeWeights(line, segments, origin, binCount) {
   const { normalX, normalY, offset } = line;
+  const maxDistance = SUPPORT_DISTANCE_PX + (line.isChord ? line.bowPx : 0);
   const weights = new Int32Array(binCount);
   for (const { points, weight, scale } of segments) {
     const scaledWeight = Math.round(weight * WEIGHT_SCALE);
     const firstBinOffset = origin - Math.floor(scale / 2);
     points.forEach(({ x, y }) => {
       const distance = normalX * x + normalY * y - offset;
-      if (distance > SUPPORT_DISTANCE_PX || distance < -SUPPORT_DISTANCE_PX) {
+      if (distance > maxDistance || distance < -maxDistance) {
         return;
       }
       // Points of a diagonal edge are up to 1.4 × scale apart, hence the additional bin.
