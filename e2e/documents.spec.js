@@ -115,3 +115,13 @@ test('a document is saved and viewed offline', async ({ page }) => {
 
   await expect(page.getByRole('img', { name: 'PDF page 1 of 1' })).toBeVisible();
 });
+
+test('Crop gives the photo at least 40% of the height of a small phone', async ({ page }) => {
+  const viewportSize = { width: 320, height: 568 };
+  await page.setViewportSize(viewportSize);
+  await openCrop(page, 2);
+
+  const { height } = await page.getByTestId('crop-stage').boundingBox();
+
+  expect(height).toBeGreaterThanOrEqual(0.4 * viewportSize.height);
+});

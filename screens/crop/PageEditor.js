@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
@@ -8,17 +8,20 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { TextButton } from '../../components/TextButton';
 import { SPACING } from '../../constants/tokens';
+import { useIsCompact } from '../../hooks/useIsCompact';
 import { findInvalidPageIndex, PAGE_FILTERS } from '../../utils/document/documentRecord';
 import { getCornersProblem } from '../../utils/document/quadrilateral';
 import { CornerButtons } from './CornerButtons';
 import { CropStage } from './CropStage';
 import { CropStatus } from './CropStatus';
-import { PageStrip } from './PageStrip';
+import { PageStrip, STRIP_ITEM_WIDTH } from './PageStrip';
 import { PageTools } from './PageTools';
 import { usePageActions } from './usePageActions';
 
 export function PageEditor({ scanId, pages, pageIndex, onSelectIndex, onReorder, onSave }) {
   const { t } = useTranslation();
+  // A compact layout puts the pages beside the photo, which then has their height too.
+  const isCompact = useIsCompact();
   // 'drag' and 'buttons' both edit the corners; 'preview' shows the result.
   const [tool, setTool] = useState('drag');
   const [cornerViewIndex, setCornerViewIndex] = useState(0);
@@ -56,23 +59,42 @@ export function PageEditor({ scanId, pages, pageIndex, onSelectIndex, onReorder,
       />
     </ScreenHeader>
   );
-  const footer = (
-    <Button
-      icon="document-outline"
-      label={t('document.savePdf')}
-      disabled={findInvalidPageIndex(pages) >= 0}
-      onPress={onSave}
+  const pageStrip = (
+    <PageStrip
+      pages={pages}
+      selectedIndex={pageIndex}
+      isVertical={isCompact}
+      onSelect={onSelectIndex}
+      onAdd={addPage}
     />
+  );
+  const applyToAllButton = pages.some(({ filter }) => filter !== page.filter) && (
+    <TextButton label={t('document.applyToAll')} onPress={actions.applyFilterToAll} />
+  );
+  const footer = (
+    <View style={styles.footer}>
+      {isCompact && applyToAllButton}
+      <Button
+        icon="document-outline"
+        label={t('document.savePdf')}
+        disabled={findInvalidPageIndex(pages) >= 0}
+        onPress={onSave}
+        style={styles.saveButton}
+      />
+    </View>
   );
 
   return (
     <Screen header={header} footer={footer} contentStyle={styles.content}>
-      <CropStage
-        page={page}
-        isPreviewShown={isPreviewShown}
-        selectedViewIndex={areButtonsShown ? cornerViewIndex : null}
-        onMoveCorner={actions.setCorner}
-      />
+      <View style={[styles.stage, isCompact && styles.besideStrip]}>
+        <CropStage
+          page={page}
+          isPreviewShown={isPreviewShown}
+          selectedViewIndex={areButtonsShown ? cornerViewIndex : null}
+          onMoveCorner={actions.setCorner}
+        />
+        {isCompact && pageStrip}
+      </View>
       <CropStatus
         page={page}
         pages={pages}
@@ -98,11 +120,12 @@ export function PageEditor({ scanId, pages, pageIndex, onSelectIndex, onReorder,
           onReorder={onReorder}
         />
       )}
-      <PageStrip pages={pages} selectedIndex={pageIndex} onSelect={onSelectIndex} onAdd={addPage}>
-        {pages.some(({ filter }) => filter !== page.filter) && (
-          <TextButton label={t('document.applyToAll')} onPress={actions.applyFilterToAll} />
-        )}
-      </PageStrip>
+      {!isCompact && (
+        <View style={styles.stripRow}>
+          {pageStrip}
+          {applyToAllButton}
+        </View>
+      )}
       <SegmentedControl
         label={t('document.filter')}
         options={PAGE_FILTERS.map((value) => ({ value, label: t(`document.filters.${value}`) }))}
@@ -115,4 +138,19 @@ export function PageEditor({ scanId, pages, pageIndex, onSelectIndex, onReorder,
 
 const styles = StyleSheet.create({
   content: { gap: SPACING.sm, paddingBottom: 0 },
+  stage: { flexGrow: 1 },
+  besideStrip: { paddingRight: STRIP_ITEM_WIDTH + SPACING.xs },
+  stripRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACING.xs,
+  },
+  footer: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: SPACING.md,
+  },
+  saveButton: { flexGrow: 1 },
 });

@@ -7,27 +7,35 @@ import { RADII, SPACING } from '../../constants/tokens';
 import { useTheme } from '../../contexts/ThemeContext';
 import { PageThumbnail } from './PageThumbnail';
 
-const ITEM_WIDTH = 50;
+export const STRIP_ITEM_WIDTH = 50;
+const STRIP_ITEM_HEIGHT = 66;
 
-/** The pages in order, and a button that adds one. `children` stand at the end of the row. */
-export function PageStrip({ pages, selectedIndex, onSelect, onAdd, children }) {
+/** The pages in order, and a button that adds one. `isVertical` makes the row a column. */
+export function PageStrip({ pages, selectedIndex, onSelect, onAdd, isVertical }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const scrollViewRef = useRef(null);
 
   useEffect(() => {
-    scrollViewRef.current?.scrollTo({ x: Math.max(0, selectedIndex - 1) * ITEM_WIDTH });
-  }, [selectedIndex]);
+    const firstVisibleIndex = Math.max(0, selectedIndex - 1);
+    scrollViewRef.current?.scrollTo(
+      isVertical
+        ? { y: firstVisibleIndex * STRIP_ITEM_HEIGHT }
+        : { x: firstVisibleIndex * STRIP_ITEM_WIDTH },
+    );
+  }, [isVertical, selectedIndex]);
 
   return (
-    <View style={styles.row}>
+    <View style={[styles.strip, isVertical ? styles.column : styles.row]}>
       <ScrollView
         ref={scrollViewRef}
-        horizontal
+        horizontal={!isVertical}
+        nestedScrollEnabled
+        showsVerticalScrollIndicator={false}
         showsHorizontalScrollIndicator={false}
         style={styles.pages}
       >
-        <View role="tablist" aria-label={t('document.pages')} style={styles.tabs}>
+        <View role="tablist" aria-label={t('document.pages')} style={!isVertical && styles.tabs}>
           {pages.map((page, index) => (
             <Touchable
               key={page.id}
@@ -49,18 +57,24 @@ export function PageStrip({ pages, selectedIndex, onSelect, onAdd, children }) {
         icon="add"
         label={t('document.addPage')}
         onPress={onAdd}
-        style={[styles.addButton, { backgroundColor: colors.control }]}
+        style={[
+          styles.addButton,
+          !isVertical && styles.tallButton,
+          { backgroundColor: colors.control },
+        ]}
       />
-      <View style={styles.end}>{children}</View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  strip: { alignItems: 'center', gap: SPACING.xs },
+  row: { flexDirection: 'row', flexShrink: 1 },
+  // Out of the flow, so that the number of pages does not set the height of its parent.
+  column: { position: 'absolute', top: 0, right: 0, bottom: 0 },
   pages: { flexGrow: 0, flexShrink: 1 },
   tabs: { flexDirection: 'row' },
-  item: { width: ITEM_WIDTH, padding: 3, borderRadius: RADII.badge, borderWidth: 2 },
-  addButton: { height: 56, borderRadius: RADII.badge },
-  end: { maxWidth: '45%', marginLeft: 'auto' },
+  item: { width: STRIP_ITEM_WIDTH, padding: 3, borderRadius: RADII.badge, borderWidth: 2 },
+  addButton: { borderRadius: RADII.badge },
+  tallButton: { height: 56 },
 });
