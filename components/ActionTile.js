@@ -1,6 +1,5 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { RADII, SIZES, SPACING } from '../constants/tokens';
-import { MAX_BAR_FONT_SCALE, MAX_FONT_SCALE } from '../constants/typography';
 import { useTheme } from '../contexts/ThemeContext';
 import { useIsLargeType } from '../hooks/useIsLargeType';
 import { AppText } from './AppText';
@@ -15,7 +14,10 @@ export function ActionTile({ icon, label, isInBar, ...touchableProps }) {
   const { colors } = useTheme();
   const { width, fontScale } = useWindowDimensions();
   const isEqualWidth = width / fontScale >= MIN_EQUAL_TILES_WINDOW_WIDTH;
-  const isHalfWidth = useIsLargeType() && !isInBar;
+  const isLargeType = useIsLargeType();
+  const isHalfWidth = isLargeType && !isInBar;
+  // A toolbar wraps under large type, and its icons would double the height of each row.
+  const isLabelOnly = isLargeType && isInBar;
   return (
     <Touchable
       aria-label={label}
@@ -24,16 +26,13 @@ export function ActionTile({ icon, label, isInBar, ...touchableProps }) {
         isInBar && styles.compact,
         isEqualWidth && styles.equalWidth,
         isHalfWidth && styles.halfWidth,
+        isLabelOnly && styles.labelOnly,
         { backgroundColor: colors.control },
       ]}
       {...touchableProps}
     >
-      <Icon name={icon} />
-      <AppText
-        variant="badge"
-        isCentered
-        maxFontSizeMultiplier={isInBar ? MAX_BAR_FONT_SCALE : MAX_FONT_SCALE}
-      >
+      {!isLabelOnly && <Icon name={icon} />}
+      <AppText variant="badge" isCentered>
         {label}
       </AppText>
     </Touchable>
@@ -59,11 +58,15 @@ const styles = StyleSheet.create({
   // Five fit one row of a 320-point screen.
   compact: {
     minWidth: 54,
-
     gap: 2,
     minHeight: SIZES.button,
     paddingVertical: 5,
   },
   equalWidth: { flexBasis: 0 },
   halfWidth: { flexBasis: '45%' },
+  labelOnly: {
+    minHeight: SIZES.touchTarget,
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.screen,
+  },
 });

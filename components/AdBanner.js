@@ -8,6 +8,7 @@ import { useServices } from '../contexts/ServicesContext';
 import { useStores } from '../contexts/StoresContext';
 import { useTheme } from '../contexts/ThemeContext';
 import { useAccount } from '../hooks/useAccount';
+import { useIsLargeType } from '../hooks/useIsLargeType';
 import { Badge } from './Badge';
 import { TextButton } from './TextButton';
 
@@ -26,11 +27,17 @@ export function AdBanner() {
   const { AdBanner: ServiceBanner } = useServices();
   const { account } = useAccount();
   const isFocused = useIsFocused();
+  const isLargeType = useIsLargeType();
   const isAnalyzing = useStore(useStores().scans, hasAnalyzingScan);
 
   if (!ServiceBanner || account?.plan !== 'free' || !isFocused || isAnalyzing) {
     return null;
   }
+  const banner = (
+    <View style={isLargeType ? styles.fullWidthBanner : styles.banner}>
+      <ServiceBanner />
+    </View>
+  );
   return (
     <View
       role="complementary"
@@ -38,10 +45,9 @@ export function AdBanner() {
       style={[styles.bar, { backgroundColor: colors.control, borderColor: colors.border }]}
     >
       <Badge label={t('account.ad.label')} style={[styles.badge, { borderColor: colors.border }]} />
-      <View style={styles.banner}>
-        <ServiceBanner />
-      </View>
+      {!isLargeType && banner}
       <TextButton label={t('account.ad.remove')} onPress={() => router.navigate('/upgrade')} />
+      {isLargeType && banner}
     </View>
   );
 }
@@ -53,6 +59,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     alignContent: 'center',
+    justifyContent: 'space-between',
     columnGap: SPACING.md,
     paddingLeft: SPACING.screen,
     paddingRight: SPACING.md,
@@ -60,4 +67,5 @@ const styles = StyleSheet.create({
   },
   badge: { borderWidth: 1 },
   banner: { flexGrow: 1, flexShrink: 1 },
+  fullWidthBanner: { width: '100%', paddingBottom: SPACING.sm },
 });

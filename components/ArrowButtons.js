@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { RADII, SIZES, SPACING } from '../constants/tokens';
 import { useTheme } from '../contexts/ThemeContext';
+import { useIsLargeType } from '../hooks/useIsLargeType';
 import { IconButton } from './IconButton';
 
 const DIRECTIONS = [
@@ -12,13 +13,14 @@ const DIRECTIONS = [
 
 /**
  * The button equivalent of a drag. `onMove({ x, y })` gets a unit vector, `getLabel(name)` one of
- * 'left', 'up', 'down' and 'right'. `children` stand before the arrows.
+ * 'left', 'up', 'down' and 'right'. `children` stand before the arrows, or above them under large type.
  */
 export function ArrowButtons({ getLabel, onMove, children }) {
   const { colors } = useTheme();
+  const isLargeType = useIsLargeType();
   return (
     <View style={styles.row}>
-      {children}
+      <View style={[styles.leading, isLargeType ? styles.fullWidth : styles.fill]}>{children}</View>
       {DIRECTIONS.map(({ name, icon, x, y }) => (
         <IconButton
           key={name}
@@ -26,7 +28,7 @@ export function ArrowButtons({ getLabel, onMove, children }) {
           size={20}
           label={getLabel(name)}
           onPress={() => onMove({ x, y })}
-          style={[styles.button, { backgroundColor: colors.control }]}
+          style={[styles.button, isLargeType && styles.fill, { backgroundColor: colors.control }]}
         />
       ))}
     </View>
@@ -34,6 +36,9 @@ export function ArrowButtons({ getLabel, onMove, children }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: SPACING.xs },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs },
+  leading: { flexDirection: 'row' },
+  fullWidth: { width: '100%' },
+  fill: { flex: 1 },
   button: { height: 'auto', minHeight: SIZES.button, borderRadius: RADII.control },
 });

@@ -1,6 +1,5 @@
 import { StyleSheet, View } from 'react-native';
 import { RADII, SIZES } from '../constants/tokens';
-import { MAX_BAR_FONT_SCALE } from '../constants/typography';
 import { useTheme } from '../contexts/ThemeContext';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -18,7 +17,7 @@ export function Chip({ label, icon, iconColor, isSelected, ...touchableProps }) 
     <Touchable style={styles.target} {...touchableProps}>
       <View style={[styles.pill, surface]}>
         {icon && <Icon name={icon} size={16} color={iconColor ?? color} />}
-        <AppText variant="section" color={color} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+        <AppText variant="section" color={color}>
           {label}
         </AppText>
       </View>

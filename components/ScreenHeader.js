@@ -2,7 +2,7 @@ import { Children } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SIZES, SPACING } from '../constants/tokens';
-import { MAX_BAR_FONT_SCALE } from '../constants/typography';
+import { MAX_NAVIGATION_TITLE_FONT_SCALE } from '../constants/typography';
 import { useGoBack } from '../hooks/useGoBack';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
@@ -30,7 +30,7 @@ export function ScreenHeader({ title, backStyle = 'back', onBack, children }) {
           role="heading"
           variant="header"
           numberOfLines={1}
-          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          maxFontSizeMultiplier={MAX_NAVIGATION_TITLE_FONT_SCALE}
           style={styles.title}
         >
           {title}

@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { MAX_BAR_FONT_SCALE } from '../constants/typography';
+import { useIsLargeType } from '../hooks/useIsLargeType';
 import { IconButton } from './IconButton';
 import { TextField } from './TextField';
 
 export function SearchField({ label, value, onChangeText, ...fieldProps }) {
   const { t } = useTranslation();
+  const isLargeType = useIsLargeType();
   const clearButton = (
     <IconButton
       icon="close-circle"
@@ -18,13 +19,12 @@ export function SearchField({ label, value, onChangeText, ...fieldProps }) {
     <TextField
       label={label}
       isLabelHidden
-      placeholder={label}
+      placeholder={isLargeType ? t('common.search') : label}
       icon="search-outline"
       value={value}
       onChangeText={onChangeText}
       autoCapitalize="none"
       autoCorrect={false}
-      maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
       enterKeyHint="search"
       trailing={value !== '' && clearButton}
       {...fieldProps}

@@ -1,6 +1,5 @@
 import { StyleSheet, View } from 'react-native';
 import { RADII, SIZES, SPACING } from '../constants/tokens';
-import { MAX_BAR_FONT_SCALE } from '../constants/typography';
 import { useTheme } from '../contexts/ThemeContext';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
@@ -24,12 +23,7 @@ export function SegmentedControl({ label, options, value, onChange }) {
             onPress={() => onChange(option.value)}
             style={[styles.segment, isSelected && { backgroundColor: colors.text }]}
           >
-            <AppText
-              variant="section"
-              color={isSelected ? 'background' : 'text'}
-              isCentered
-              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-            >
+            <AppText variant="section" color={isSelected ? 'background' : 'text'} isCentered>
               {option.label}
             </AppText>
           </Touchable>

@@ -1,13 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 import { SIZES, SPACING } from '../constants/tokens';
-import { MAX_BAR_FONT_SCALE } from '../constants/typography';
 import { AppText } from './AppText';
 
 /** The large title of a tab. `children` are its actions. */
 export function TabHeader({ title, variant = 'tabTitle', children }) {
   return (
     <View style={styles.header}>
-      <AppText role="heading" variant={variant} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+      <AppText role="heading" variant={variant}>
         {title}
       </AppText>
       <View style={styles.actions}>{children}</View>

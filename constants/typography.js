@@ -9,8 +9,8 @@ export const FONTS = {
 };
 
 export const MAX_FONT_SCALE = 2;
-/** For text in a bar that does not scroll, whose growth would crowd out the content. */
-export const MAX_BAR_FONT_SCALE = 1.4;
+/** For the one-line title of a navigation bar, which the system's own bars limit too. */
+export const MAX_NAVIGATION_TITLE_FONT_SCALE = 1.4;
 
 export const TEXT_STYLES = {
   tabTitle: { fontFamily: FONTS.bold, fontSize: 28, lineHeight: 34, letterSpacing: -0.6 },

@@ -17,7 +17,7 @@ function Avatar({ email }) {
   return (
     <View aria-hidden style={[styles.avatar, { backgroundColor: colors.accentTint }]}>
       {email ? (
-        <AppText variant="header" color="accentText" maxFontSizeMultiplier={1.4}>
+        <AppText variant="header" color="accentText">
           {[...email][0].toUpperCase()}
         </AppText>
       ) : (
@@ -44,8 +44,7 @@ export function PlanCard() {
         <View style={styles.names}>
           <AppText
             variant="header"
-            maxFontSizeMultiplier={1.5}
-            numberOfLines={1}
+            numberOfLines={isLargeType ? undefined : 1}
             ellipsizeMode="middle"
           >
             {isSignedIn ? user.email : t('account.signedOut')}
@@ -55,7 +54,6 @@ export function PlanCard() {
               {isPremium && <Icon name="sparkles" size={13} color="accentText" />}
               <AppText
                 variant="footnote"
-                maxFontSizeMultiplier={1.5}
                 color={isPremium ? 'accentText' : 'secondaryText'}
                 style={styles.names}
               >

@@ -37,7 +37,7 @@ export function CameraButton({
     >
       {icon && <Icon name={icon} size={22} color="onFill" />}
       {Boolean(text) && (
-        <AppText variant="section" color="onFill" maxFontSizeMultiplier={1.2} numberOfLines={1}>
+        <AppText variant="section" color="onFill" numberOfLines={1}>
           {text}
         </AppText>
       )}

@@ -1,7 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { RADII, SIZES, SPACING } from '../../constants/tokens';
-import { MAX_BAR_FONT_SCALE } from '../../constants/typography';
 import { CameraPill } from './CameraButton';
 
 /** Says what to do next, on its own surface, so that it is legible over a white page. */
@@ -10,14 +9,7 @@ export function CameraHint({ text, leading }) {
     <View style={styles.row}>
       {leading}
       <CameraPill style={styles.pill}>
-        <AppText
-          aria-live="polite"
-          variant="section"
-          color="onFill"
-          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-          isCentered
-          style={styles.text}
-        >
+        <AppText aria-live="polite" variant="section" color="onFill" isCentered style={styles.text}>
           {text}
         </AppText>
       </CameraPill>

@@ -4,7 +4,7 @@ import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { MODES } from '../../constants/modes';
 import { SIZES, SPACING } from '../../constants/tokens';
-import { MAX_BAR_FONT_SCALE } from '../../constants/typography';
+import { MAX_NAVIGATION_TITLE_FONT_SCALE } from '../../constants/typography';
 import { useGoBack } from '../../hooks/useGoBack';
 import { CameraButton, CameraPill } from './CameraButton';
 import { useCamera } from './CameraContext';
@@ -29,7 +29,7 @@ export function CameraTopBar() {
           variant="bodyMedium"
           color="onFill"
           numberOfLines={1}
-          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          maxFontSizeMultiplier={MAX_NAVIGATION_TITLE_FONT_SCALE}
           style={styles.title}
         >
           {t(`modes.${mode}.name`)}

@@ -5,7 +5,6 @@ import { AppText } from '../../components/AppText';
 import { Touchable } from '../../components/Touchable';
 import { MODE_IDS } from '../../constants/modes';
 import { RADII, SIZES, SPACING } from '../../constants/tokens';
-import { MAX_BAR_FONT_SCALE } from '../../constants/typography';
 import { useTheme } from '../../contexts/ThemeContext';
 
 export function ModeSwitcher({ mode, onSelect }) {
@@ -46,11 +45,7 @@ export function ModeSwitcher({ mode, onSelect }) {
               style={styles.target}
             >
               <View style={[styles.pill, isSelected && { backgroundColor: colors.text }]}>
-                <AppText
-                  variant="section"
-                  maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-                  color={isSelected ? 'background' : 'onFill'}
-                >
+                <AppText variant="section" color={isSelected ? 'background' : 'onFill'}>
                   {t(`modes.${modeId}.name`)}
                 </AppText>
               </View>

@@ -4,7 +4,6 @@ import { AppText } from '../../components/AppText';
 import { ArrowButtons } from '../../components/ArrowButtons';
 import { Touchable } from '../../components/Touchable';
 import { RADII, SPACING } from '../../constants/tokens';
-import { MAX_BAR_FONT_SCALE } from '../../constants/typography';
 import { useTheme } from '../../contexts/ThemeContext';
 import { moveCorner } from '../../utils/document/photoViewport';
 import { getCornerIndex } from '../../utils/document/quadrilateral';
@@ -29,20 +28,10 @@ export function CornerButtons({ page, viewIndex, onSelect, onMoveCorner }) {
         onPress={() => onSelect((viewIndex + 1) % 4)}
         style={[styles.selector, { backgroundColor: colors.control }]}
       >
-        <AppText
-          aria-live="polite"
-          variant="badge"
-          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-          isCentered
-        >
+        <AppText aria-live="polite" variant="badge" isCentered>
           {t(`document.corners.${CORNER_NAMES[viewIndex]}`)}
         </AppText>
-        <AppText
-          variant="caption"
-          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-          color="accentText"
-          isCentered
-        >
+        <AppText variant="caption" color="accentText" isCentered>
           {t('document.nextCorner')}
         </AppText>
       </Touchable>

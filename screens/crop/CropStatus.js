@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
-import { MAX_BAR_FONT_SCALE } from '../../constants/typography';
+import { MAX_FONT_SCALE, TEXT_STYLES } from '../../constants/typography';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { findInvalidPageIndex } from '../../utils/document/documentRecord';
 import { getCornersProblem, hasBoundsCorners } from '../../utils/document/quadrilateral';
@@ -38,18 +38,15 @@ function getStatus({ page, pages, isPreviewShown, areButtonsShown }, t) {
 export function CropStatus(props) {
   const { t } = useTranslation();
   const { icon, color, message } = getStatus(props, t);
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  // Two lines high, so that a longer message does not resize the photo under the user's finger.
+  const minHeight = 2 * TEXT_STYLES.footnote.lineHeight * fontScale;
   useAnnouncement(message);
 
   return (
-    <View aria-live="polite" style={styles.status}>
+    <View aria-live="polite" style={[styles.status, { minHeight }]}>
       {icon && <Icon name={icon} size={16} color={color} />}
-      <AppText
-        variant="footnote"
-        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-        color={color}
-        isCentered
-        style={styles.message}
-      >
+      <AppText variant="footnote" color={color} isCentered style={styles.message}>
         {message}
       </AppText>
     </View>
@@ -57,9 +54,7 @@ export function CropStatus(props) {
 }
 
 const styles = StyleSheet.create({
-  // Two lines high, so that a longer message does not resize the photo under the user's finger.
   status: {
-    minHeight: 36,
     marginVertical: -6,
     flexDirection: 'row',
     alignItems: 'center',

@@ -9,15 +9,17 @@ const SMALL_TILE_MODES = MODE_IDS.filter((mode) => mode !== 'document' && mode !
 
 export function ToolGrid() {
   const router = useRouter();
-  const columnStyle = useIsLargeType() ? styles.halfWidth : styles.quarterWidth;
+  const isLargeType = useIsLargeType();
+  const largeTileStyle = isLargeType ? styles.fullWidth : styles.halfWidth;
+  const smallTileStyle = isLargeType ? styles.halfWidth : styles.quarterWidth;
   const openCamera = (mode) => router.navigate(`/camera?mode=${mode}`);
 
   return (
     <View style={styles.grid}>
-      <DocumentTile onPress={() => openCamera('document')} style={styles.halfWidth} />
-      <BarcodeTile onPress={() => openCamera('barcode')} style={styles.halfWidth} />
+      <DocumentTile onPress={() => openCamera('document')} style={largeTileStyle} />
+      <BarcodeTile onPress={() => openCamera('barcode')} style={largeTileStyle} />
       {SMALL_TILE_MODES.map((mode) => (
-        <ToolTile key={mode} mode={mode} onPress={() => openCamera(mode)} style={columnStyle} />
+        <ToolTile key={mode} mode={mode} onPress={() => openCamera(mode)} style={smallTileStyle} />
       ))}
     </View>
   );
@@ -26,6 +28,7 @@ export function ToolGrid() {
 // Each basis is below a half or a quarter, which leaves room for the gaps.
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  fullWidth: { width: '100%' },
   halfWidth: { flexGrow: 1, flexBasis: '45%' },
   quarterWidth: { flexGrow: 1, flexBasis: '21%' },
 });

@@ -25,10 +25,10 @@ function TileCaption({ mode, titleColor, subtitleColor }) {
   const { t } = useTranslation();
   return (
     <View>
-      <AppText variant="header" color={titleColor} maxFontSizeMultiplier={1.3}>
+      <AppText variant="header" color={titleColor}>
         {t(`home.tiles.${mode}.title`)}
       </AppText>
-      <AppText variant="caption" color={subtitleColor} maxFontSizeMultiplier={1.5}>
+      <AppText variant="caption" color={subtitleColor}>
         {t(`home.tiles.${mode}.subtitle`)}
       </AppText>
     </View>

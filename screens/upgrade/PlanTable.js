@@ -9,6 +9,7 @@ import {
   PREMIUM_DAILY_ANALYSIS_COUNT,
 } from '../../functions/shared/limits';
 import { useIsCompact } from '../../hooks/useIsCompact';
+import { useIsLargeType } from '../../hooks/useIsLargeType';
 
 /** A plan's value is a count, or whether the plan includes the feature. */
 const FEATURES = [
@@ -21,17 +22,16 @@ const PLAN_STYLES = {
   free: { color: 'secondaryText', variant: 'body', includedIcon: 'checkmark', width: 56 },
   premium: { color: 'accentText', variant: 'button', includedIcon: 'checkmark-circle', width: 88 },
 };
-/** The plan columns have a fixed width. */
-const MAX_CELL_FONT_SCALE = 1.1;
 
 function PlanCell({ plan, value }) {
   const { color, variant, includedIcon, width } = PLAN_STYLES[plan];
+  const isLargeType = useIsLargeType();
   return (
-    <View style={[styles.cell, { width }]}>
+    <View style={[styles.cell, { width: isLargeType ? '50%' : width }]}>
       {typeof value === 'boolean' ? (
         <Icon name={value ? includedIcon : 'remove'} size={22} color={color} />
       ) : (
-        <AppText variant={variant} color={color} maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}>
+        <AppText variant={variant} color={color}>
           {value}
         </AppText>
       )}
@@ -42,6 +42,7 @@ function PlanCell({ plan, value }) {
 function FeatureRow({ name, free, premium }) {
   const { t } = useTranslation();
   const isCompact = useIsCompact();
+  const isLargeType = useIsLargeType();
   const feature = t(`upgrade.features.${name}`);
 
   function describeValue(value) {
@@ -62,7 +63,7 @@ function FeatureRow({ name, free, premium }) {
       })}
       style={[styles.row, !isCompact && styles.tallRow]}
     >
-      <AppText variant="bodyMedium" style={styles.feature}>
+      <AppText variant="bodyMedium" style={isLargeType ? styles.featureAboveCells : styles.feature}>
         {feature}
       </AppText>
       <PlanCell plan="free" value={free} />
@@ -90,6 +91,8 @@ const styles = StyleSheet.create({
   row: {
     minHeight: SIZES.touchTarget,
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
     justifyContent: 'flex-end',
     paddingLeft: SPACING.screen,
@@ -98,5 +101,6 @@ const styles = StyleSheet.create({
   },
   tallRow: { minHeight: SIZES.row },
   feature: { flex: 1 },
+  featureAboveCells: { width: '100%', marginBottom: SPACING.xs, textAlign: 'center' },
   cell: { alignItems: 'center' },
 });

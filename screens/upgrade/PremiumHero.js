@@ -26,7 +26,7 @@ export function PremiumHero({ icon, title, message }) {
           <Icon name={icon} size={38} color="onFill" />
         </LinearGradient>
       )}
-      <AppText role="heading" variant="tabTitle" isCentered maxFontSizeMultiplier={1.4}>
+      <AppText role="heading" variant="tabTitle" isCentered>
         {title}
       </AppText>
       <AppText color="secondaryText" isCentered style={!isCompact && styles.message}>

@@ -12,6 +12,7 @@ import { FREE_DAILY_ANALYSIS_COUNT } from '../../functions/shared/limits';
 import { useAccount } from '../../hooks/useAccount';
 import { useDateFormats } from '../../hooks/useDateFormats';
 import { useGoBack } from '../../hooks/useGoBack';
+import { useIsLargeType } from '../../hooks/useIsLargeType';
 import { PurchaseStatus } from '../../stores/purchases/purchaseStatus';
 import { PlanTable } from './PlanTable';
 import { PremiumHero } from './PremiumHero';
@@ -52,6 +53,7 @@ export function UpgradeScreen() {
   const { isPremium } = useAccount();
   const productQuery = usePremiumProduct();
   const heroProps = useHeroProps();
+  const isLargeType = useIsLargeType();
   const isOffered = billing !== null && !isPremium;
 
   useEffect(() => purchases.dismissOutcome, [purchases]);
@@ -64,15 +66,17 @@ export function UpgradeScreen() {
     </PurchaseFooter>
   );
 
+  // Under large type a fixed footer would cover the plans, so it scrolls with them.
   return (
     <Screen
       header={<ScreenHeader backStyle="close" />}
-      footer={footer}
-      contentStyle={styles.content}
+      footer={isLargeType ? null : footer}
+      contentStyle={!isLargeType && styles.content}
     >
       <PremiumHero {...heroProps} />
       {!isPremium && <PurchaseNotice isStoreUnreachable={productQuery.isError} />}
       <PlanTable />
+      {isLargeType && footer}
     </Screen>
   );
 }

@@ -11,16 +11,15 @@ import { TextField } from '../../components/TextField';
 import { SPACING } from '../../constants/tokens';
 import { VIN_LENGTH } from '../../functions/shared/parseVin';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useIsLargeType } from '../../hooks/useIsLargeType';
 import { useToast } from '../../hooks/useToast';
-
-/** Keeps all 17 characters visible on a 390-point screen. */
-const MAX_VIN_FONT_SCALE = 1.5;
 
 /** `vinInput` is the state from useVinInput. */
 export function VinField({ vinInput, autoFocus, onScan }) {
   const { t } = useTranslation();
   const { showToast } = useToast();
   const { text, characterCount, validVin, errorMessage, changeText, finishEditing } = vinInput;
+  const isLargeType = useIsLargeType();
   const counts = { characterCount, totalCount: VIN_LENGTH };
   useAnnouncement(validVin?.checksumValid && t('vehicle.vin.checkDigitValid'));
 
@@ -46,7 +45,8 @@ export function VinField({ vinInput, autoFocus, onScan }) {
         onBlur={finishEditing}
         autoFocus={autoFocus}
         autoCapitalize="characters"
-        maxFontSizeMultiplier={MAX_VIN_FONT_SCALE}
+        multiline={isLargeType}
+        submitBehavior="blurAndSubmit"
         autoComplete="off"
         autoCorrect={false}
         spellCheck={false}

@@ -6,9 +6,9 @@ import { Icon } from '../../../components/Icon';
 import { IconTile } from '../../../components/IconTile';
 import { Touchable } from '../../../components/Touchable';
 import { RADII, SIZES, SPACING } from '../../../constants/tokens';
-import { MAX_BAR_FONT_SCALE } from '../../../constants/typography';
 import { useTheme } from '../../../contexts/ThemeContext';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
+import { useIsLargeType } from '../../../hooks/useIsLargeType';
 import { describeBarcode } from '../../../utils/barcode/describeBarcode';
 
 function selectLaterScan(first, second) {
@@ -20,6 +20,7 @@ export function CollectionSummary({ collectedScans, summary }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const router = useRouter();
+  const isLargeType = useIsLargeType();
   const scan = collectedScans.reduce(selectLaterScan);
   const countText = t('barcode.collection.count', { count: scan.collection.count });
   useAnnouncement(`${scan.title} ${countText}`);
@@ -30,21 +31,14 @@ export function CollectionSummary({ collectedScans, summary }) {
       onPress={() => router.navigate('/collected-codes')}
       style={[styles.button, { backgroundColor: colors.card, borderColor: colors.cameraHairline }]}
     >
-      <IconTile icon={describeBarcode(scan.result).icon} size={40} />
+      {!isLargeType && <IconTile icon={describeBarcode(scan.result).icon} size={40} />}
       <View aria-live="polite" style={styles.texts}>
-        <AppText
-          variant="bodyMedium"
-          color="onFill"
-          numberOfLines={1}
-          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-        >
+        <AppText variant="bodyMedium" color="onFill" numberOfLines={1}>
           {scan.title}
         </AppText>
-        <AppText variant="footnote" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
-          {summary}
-        </AppText>
+        <AppText variant="footnote">{summary}</AppText>
       </View>
-      <AppText variant="subtitle" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} color="onFill">
+      <AppText variant="subtitle" color="onFill">
         {countText}
       </AppText>
       <Icon name="chevron-forward" size={18} color="onFill" />

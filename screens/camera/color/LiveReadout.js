@@ -4,7 +4,6 @@ import { AppText } from '../../../components/AppText';
 import { Swatch } from '../../../components/color/Swatch';
 import { Touchable } from '../../../components/Touchable';
 import { RADII, SPACING } from '../../../constants/tokens';
-import { MAX_BAR_FONT_SCALE } from '../../../constants/typography';
 import { useTheme } from '../../../contexts/ThemeContext';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { getColorName } from '../../../utils/color/getColorName';
@@ -42,12 +41,10 @@ export function LiveReadout({ status, sample, onPress }) {
     >
       <Swatch hex={sample?.hex} style={[styles.swatch, { borderColor: colors.onFill }]} />
       <View style={styles.texts}>
-        <AppText variant="mono" color="onFill" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+        <AppText variant="mono" color="onFill">
           {sample?.hex ?? EMPTY_HEX}
         </AppText>
-        <AppText variant="caption" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
-          {caption}
-        </AppText>
+        <AppText variant="caption">{caption}</AppText>
       </View>
     </Touchable>
   );

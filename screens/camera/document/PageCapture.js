@@ -1,7 +1,7 @@
 import { useRouter } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { Button } from '../../../components/Button';
 import { useConfirmLeaveDocument } from '../../../components/useConfirmLeaveDocument';
 import { SPACING } from '../../../constants/tokens';
@@ -100,7 +100,7 @@ export function PageCapture({ editedScanId, draftId }) {
       guide={
         <>
           <FramingGuide />
-          {resumeOffer && <View style={styles.resumeOffer}>{resumeOffer}</View>}
+          {resumeOffer && <ScrollView style={styles.resumeOffer}>{resumeOffer}</ScrollView>}
         </>
       }
     />
@@ -108,5 +108,5 @@ export function PageCapture({ editedScanId, draftId }) {
 }
 
 const styles = StyleSheet.create({
-  resumeOffer: { margin: SPACING.screen, marginTop: SPACING.sm },
+  resumeOffer: { flexGrow: 0, margin: SPACING.screen, marginTop: SPACING.sm },
 });

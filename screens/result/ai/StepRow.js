@@ -8,7 +8,7 @@ export function StepRow({ stepNumber, text, children }) {
   const { colors } = useTheme();
   const marker = (
     <View style={[styles.marker, { backgroundColor: colors.accentTint }]}>
-      <AppText variant="section" color="accentText" maxFontSizeMultiplier={1.3}>
+      <AppText variant="section" color="accentText">
         {stepNumber}
       </AppText>
     </View>

@@ -5,8 +5,6 @@ import { revealUnprintable } from '../../../utils/text/unprintableCharacters';
 const MAX_LINE_COUNT = 6;
 /** A value of at most this length fits MAX_LINE_COUNT lines on a small phone. */
 const MAX_COMPLETE_CHARACTERS = 80;
-/** Keeps a 13-digit product number on one line. */
-const MAX_TITLE_FONT_SCALE = 1.5;
 const BEFORE_HOST_PATTERN = /^https?:\/\/(?:[^/@]*@)?/;
 
 /** Whether the headline already shows all of `rawValue`. */
@@ -42,7 +40,7 @@ export function Headline({ rawValue, description }) {
     );
   }
   return (
-    <AppText role="heading" variant="title" maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE} selectable>
+    <AppText role="heading" variant="title" selectable>
       {title}
     </AppText>
   );
