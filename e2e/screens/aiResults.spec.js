@@ -8,6 +8,7 @@ import {
   setDevSettings,
   test,
 } from '../support/index.js';
+import { holdToasts } from '../support/stalls.js';
 
 test('Food', async ({ page }) => {
   await photographSample(page, 'food');
@@ -106,6 +107,18 @@ test('Translation', async ({ page }) => {
   await setDevSettings(page, { modelBehavior: 'hang' });
   await pressButton(page, 'Translate');
   await captureStateAtText(page, 'translation-translating', 'Cancel');
+});
+
+test('A translation that fails after leaving', async ({ page }) => {
+  await photographSample(page, 'ocr');
+  await page.getByRole('textbox', { name: 'Recognized text' }).waitFor();
+  await holdToasts(page);
+  const requestHeld = new Promise((resolve) => page.route('**/translate', resolve));
+  await pressButton(page, 'Translate');
+  const route = await requestHeld;
+  await pressButton(page, 'Close');
+  await route.fulfill({ json: { error: { status: 'INTERNAL' } } });
+  await captureStateAtText(page, 'translation-failed-toast', "wasn't translated");
 });
 
 test('Translated text', async ({ page }) => {

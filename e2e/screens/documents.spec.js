@@ -6,7 +6,15 @@ import {
   openCrop,
   startDrag,
 } from '../support/documents.js';
-import { captureState, expect, openApp, pressButton, reloadApp, test } from '../support/index.js';
+import {
+  captureState,
+  captureStateAtText,
+  expect,
+  openApp,
+  pressButton,
+  reloadApp,
+  test,
+} from '../support/index.js';
 import { stallFiles } from '../support/stalls.js';
 
 test('document camera', async ({ page }) => {
@@ -100,4 +108,19 @@ test('document result', async ({ page }) => {
   await pressButton(page, 'View PDF');
   await expect(page.getByText('viewer could not open')).toBeVisible();
   await captureState(page, 'document-viewer-fallback');
+});
+
+test('document with outdated text', async ({ page }) => {
+  await openCrop(page, 2);
+  await pressButton(page, 'Save PDF');
+  await pressButton(page, 'More actions');
+  await pressButton(page, 'Send to another tool');
+  await page.getByRole('button', { name: /^Extract text/ }).click();
+  await page.getByRole('textbox', { name: 'Recognized text' }).waitFor();
+  await pressButton(page, 'Close');
+
+  await pressButton(page, 'Edit pages');
+  await pressButton(page, 'Full');
+  await pressButton(page, 'Save PDF');
+  await captureStateAtText(page, 'result-document-outdated-text', 'Copy old text');
 });
