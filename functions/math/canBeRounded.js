@@ -8,6 +8,7 @@ import {
   subtractTerms,
 } from './evaluateExpression.js';
 import { getRoundingError, listDecimalLiterals } from './getRoundingError.js';
+import { listDivisors } from './parseExpression.js';
 import { solveLinearSystem } from './polynomialSystem.js';
 
 /** Slightly further from pi than 3.14 and 22/7, which textbooks prescribe. */
@@ -53,8 +54,7 @@ function listIntervalEnds(solution, variables) {
 
 /** A divisor that changes its sign lets the residual take any value between the two points. */
 function hasPoleBetween(sides, points) {
-  const divisions = sides.flatMap((side) => side.filter((node) => node.fn === 'divide'));
-  return divisions.some(({ args: [, divisor] }) => {
+  return listDivisors(sides).some((divisor) => {
     const [start, end] = points.map((point) => evaluateExpression(divisor, point));
     return start.isNegative() !== end.isNegative();
   });

@@ -9,6 +9,9 @@ import { expandEquation, getExponentialSymbol } from './expandEquation.js';
 import { findRealRoots, removeRoot } from './findRealRoots.js';
 import { getExponent, listSymbols, MAX_DEGREE, removeSymbol } from './polynomial.js';
 
+/** The time of findRealRoots grows with the cube of the degree. */
+const MAX_UNLISTED_DEGREE = 6;
+
 /** By Descartes' rule of signs, a sum of exponentials has at most this many real roots. */
 function countSignChanges(polynomial, symbol) {
   const signs = [...polynomial]
@@ -72,6 +75,9 @@ export function isEquationSolved({ statements: [sides], variableNames: [name] },
   const listedRoots = solutionValues
     .map((values) => values[name])
     .sort((first, second) => first.abs().comparedTo(second.abs()));
-  const unlistedRoots = findRealRoots(listedRoots.reduce(removeRoot, coefficients));
-  return unlistedRoots.every((root) => isExtraneousRoot(sides, { [name]: root }));
+  const quotient = listedRoots.reduce(removeRoot, coefficients);
+  return (
+    quotient.length - 1 <= MAX_UNLISTED_DEGREE &&
+    findRealRoots(quotient).every((root) => isExtraneousRoot(sides, { [name]: root }))
+  );
 }

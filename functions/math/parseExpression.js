@@ -1,6 +1,8 @@
 import { parse } from 'mathjs/number';
 
 const MAX_NODE_COUNT = 200;
+/** The time of mathjs's toTex doubles with each nested function. */
+const MAX_FUNCTION_DEPTH = 4;
 /** mathjs reads a literal as a double, which holds 15 digits exactly. */
 const INEXACT_LITERAL = /[\d.]{16,}/;
 /** Readers disagree on each of these. */
@@ -71,6 +73,15 @@ function isAllowedNode(node, path) {
   }
 }
 
+function getFunctionDepth(node) {
+  const children = node.isParenthesisNode ? [node.content] : (node.args ?? []);
+  return Math.max(0, ...children.map(getFunctionDepth)) + (node.isFunctionNode ? 1 : 0);
+}
+
+function isTooLarge(tree) {
+  return listNodes([tree]).length > MAX_NODE_COUNT || getFunctionDepth(tree) > MAX_FUNCTION_DEPTH;
+}
+
 function parseSyntax(source) {
   try {
     return parse(source);
@@ -94,11 +105,21 @@ export function parseExpression(text) {
     return null;
   }
   const tree = parseSyntax(source);
-  if (!tree || tree.filter(() => true).length > MAX_NODE_COUNT) {
+  if (!tree || isTooLarge(tree)) {
     return null;
   }
   const forbiddenNodes = tree.filter((node, path) => !isAllowedNode(node, path));
   return forbiddenNodes.length === 0 ? Object.assign(tree, { sourceText: source }) : null;
+}
+
+export function listNodes(trees) {
+  return trees.flatMap((tree) => tree.filter(() => true));
+}
+
+export function listDivisors(trees) {
+  return listNodes(trees)
+    .filter((node) => node.fn === 'divide')
+    .map(({ args: [, divisor] }) => divisor);
 }
 
 export function getVariableNames(trees) {

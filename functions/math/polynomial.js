@@ -5,7 +5,7 @@ import { addTerms, Decimal, UnsupportedValueError } from './evaluateExpression.j
 
 /** These bound the work that an untrusted expression can cause. */
 export const MAX_DEGREE = 10;
-const MAX_TERM_COUNT = 200;
+const MAX_TERM_COUNT = 50;
 /** Real exponents that agree to this many digits differ only by rounding noise. */
 const EXPONENT_DIGIT_COUNT = 40;
 

@@ -6,6 +6,7 @@ import {
   UnsupportedValueError,
 } from './evaluateExpression.js';
 import { isEquationSolved } from './isEquationSolved.js';
+import { isWithinSizeLimits } from './isWithinSizeLimits.js';
 import { isSystemSolved } from './polynomialSystem.js';
 
 export const Verification = Object.freeze({
@@ -66,9 +67,12 @@ function runVerification(verify) {
 
 /**
  * Substitutes each solution into each statement of the problem. An answer that is complex, can be
- * rounded or is not provably complete is neither confirmed nor refuted.
+ * rounded, is not provably complete or is too large to check is neither confirmed nor refuted.
  */
 export function verifySolutions(problem, solutions) {
+  if (!isWithinSizeLimits(problem, solutions)) {
+    return Verification.UNCHECKED;
+  }
   const outcomes = solutions.map((solution) =>
     runVerification(() => verifySolution(problem, solution)),
   );
