@@ -26,6 +26,10 @@ test.each([
   expect(parseVCard(line).name).toBe(expectedName);
 });
 
+test('joins a soft line break that has trailing spaces', () => {
+  expect(parseVCard('FN;QUOTED-PRINTABLE:Ada=20=  ', 'Fenwick').name).toBe('Ada Fenwick');
+});
+
 test('decodes a Western European value without a CHARSET', () => {
   expect(parseVCard('FN;QUOTED-PRINTABLE:Gr=F6=DFe').name).toBe('Größe');
 });

@@ -6,6 +6,8 @@ const LINE_BREAKS = /\r\n|\r|\n/g;
 /** Name with optional group, parameters (a quoted one can hold a colon), value. */
 const CONTENT_LINE_PATTERN = /^([\w.-]+)((?:;(?:"[^"]*"|[^:"])*)?):([^]*)$/;
 const QUOTED_PRINTABLE_LINE_PATTERN = /^[^:]*QUOTED-PRINTABLE/i;
+/** Quoted-printable allows padding after the equals sign. */
+const SOFT_LINE_BREAK_PATTERN = /=[ \t]*$/;
 
 /**
  * Splits a vCard or iCalendar text into its physical lines. The BEGIN line is never folded, so
@@ -21,8 +23,9 @@ function unfoldLines(text) {
   const lines = [];
   for (const line of splitPhysicalLines(text)) {
     const previousLine = lines[lines.length - 1] ?? '';
-    if (previousLine.endsWith('=') && QUOTED_PRINTABLE_LINE_PATTERN.test(previousLine)) {
-      lines[lines.length - 1] = previousLine.slice(0, -1) + line;
+    const isQuotedPrintable = QUOTED_PRINTABLE_LINE_PATTERN.test(previousLine);
+    if (isQuotedPrintable && SOFT_LINE_BREAK_PATTERN.test(previousLine)) {
+      lines[lines.length - 1] = previousLine.replace(SOFT_LINE_BREAK_PATTERN, '') + line;
     } else if (previousLine && /^[ \t]/.test(line)) {
       lines[lines.length - 1] = previousLine + line.slice(1);
     } else {
