@@ -42,6 +42,7 @@ test.each([
   ['a right-to-left letter', '%D7%90/b.example'],
   ['an invisible letter', '%E3%85%A4b.example'],
   ['a wide space', '%E3%80%80b.example'],
+  ['a mark drawn over the slash', '%CC%B6.b.example'],
   ['a slash look-alike', '%E2%88%95b.example'],
   ['a dot look-alike', 'b%E3%80%82example'],
   ['a padlock', '%F0%9F%94%92b.example'],
