@@ -27,6 +27,7 @@ export function createStores(services) {
 
   const analysis = createAnalysisStore(core);
   const documents = createDocumentStore(core);
+  const imageImport = createImageImportStore(core);
   const archive = createArchiveStore(core);
   const purchases = createPurchaseStore(core);
   const backup = createBackupStore(core);
@@ -36,6 +37,7 @@ export function createStores(services) {
     backup,
     archive,
     documents,
+    imageImport,
     purchases,
     scans,
     analysis,
@@ -52,13 +54,7 @@ export function createStores(services) {
   }
 
   const deletion = createDeletionStore({ ...core, backup, resetStores });
-  const imageImport = createImageImportStore(core);
-  const allStores = [
-    ...Object.values(dataStores),
-    deletion,
-    imageImport,
-    createTextExtraction(core),
-  ];
+  const allStores = [...Object.values(dataStores), deletion, createTextExtraction(core)];
   const lifecycle = createLifecycle(allStores, services.crashReporter);
 
   function stop() {
@@ -70,7 +66,6 @@ export function createStores(services) {
     ...dataStores,
     barcodeCollection: createBarcodeCollection(core),
     deletion,
-    imageImport,
     queryClient,
     load: lifecycle.load,
     start: lifecycle.start,

@@ -44,10 +44,15 @@ export function createImageImportStore({ services }) {
     return uris;
   }
 
+  function reset() {
+    interruptedImport = null;
+  }
+
   return {
     pickImages,
     takePendingImages,
     getInterruptedTarget: () => interruptedImport?.target ?? null,
     load,
+    reset,
   };
 }

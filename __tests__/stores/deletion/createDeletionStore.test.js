@@ -53,6 +53,28 @@ test('leaves no record of the user or their scans', async () => {
   expect(getStoredText(keyValueStorage)).not.toMatch(userData);
 });
 
+test('removes the stored target of an image import', async () => {
+  const { stores, imagePicker, keyValueStorage } = await startApp();
+  imagePicker.pickImages.mockReturnValue(new Promise(() => {}));
+  stores.imageImport.pickImages({ limit: 1, target: { mode: 'document', draftId: 'draft-1' } });
+
+  await stores.deletion.requestDeletion();
+
+  expect(getStoredText(keyValueStorage)).not.toContain('draft-1');
+});
+
+test('discards the images of an interrupted import', async () => {
+  const app = await startApp();
+  app.imagePicker.pickImages.mockReturnValue(new Promise(() => {}));
+  app.stores.imageImport.pickImages({ limit: 1, target: { mode: 'food' } });
+  app.imagePicker.getPendingImages.mockResolvedValueOnce(['file:///cache/meal.jpg']);
+  const { stores } = await restartStores(app);
+
+  await stores.deletion.requestDeletion();
+
+  expect(await stores.imageImport.takePendingImages('food')).toEqual([]);
+});
+
 test('removes the files of every scan', async () => {
   const { stores, files } = await startApp();
 
