@@ -1,8 +1,10 @@
 // The fixtures are what version 1 stored and exported. Never regenerate them: add a migration.
 import { readFileSync } from 'node:fs';
-import { screen } from 'expo-router/testing-library';
+import { screen, waitFor } from 'expo-router/testing-library';
 import { unzipSync } from 'fflate';
 import { MODE_IDS } from '../constants/modes';
+import { getScanSearchText } from '../utils/results/describeScan';
+import { replaceText } from '../utils/results/ocr';
 import { getScanFilePaths } from '../utils/scans/scanFilePaths';
 import storedValues from './fixtures/storage-v1.json';
 import { createFakeServices } from './support/createFakeServices';
@@ -11,6 +13,8 @@ import { startStores } from './support/startStores';
 
 const archiveBytes = new Uint8Array(readFileSync(`${__dirname}/fixtures/library-v1.zip`));
 const storedScans = Object.values(storedValues).filter((value) => value.mode);
+const storedDocument = storedScans.find((scan) => scan.extractedTexts);
+const storedTextScan = storedScans.find((scan) => scan.source);
 
 function createVersion1Phone() {
   const services = createFakeServices();
@@ -49,6 +53,41 @@ test('opens the stored settings', async () => {
   const { stores } = await startStores(createVersion1Phone());
 
   expect(stores.settings.getState()).toMatchObject({ appearance: 'dark', targetLang: 'es' });
+});
+
+describe('extractedTexts', () => {
+  const { id, pages, extractedTexts } = storedDocument;
+
+  test('are searchable', async () => {
+    const { stores } = await startStores(createVersion1Phone());
+
+    expect(getScanSearchText(stores.scans.getScan(id))).toContain(extractedTexts[0]);
+  });
+
+  test('survive a reordering of the pages', async () => {
+    const { stores } = await startStores(createVersion1Phone());
+    await stores.documents.movePage(id, pages[1].id, 0);
+
+    const scan = await stores.documents.saveDocument(id);
+
+    expect(getScanSearchText(scan)).toContain(extractedTexts[0]);
+  });
+
+  test('are inherited by a merged document', async () => {
+    const { stores } = await startStores(createVersion1Phone());
+
+    const [mergedScan] = await stores.documents.mergeDocuments([id]);
+
+    expect(getScanSearchText(mergedScan)).toContain(extractedTexts[0]);
+  });
+
+  test('follow an edit of their Text scan', async () => {
+    const { scans } = (await startStores(createVersion1Phone())).stores;
+
+    await scans.updateScan(storedTextScan.id, (scan) => replaceText(scan, 'Closed on Sundays'));
+
+    await waitFor(() => expect(getScanSearchText(scans.getScan(id))).toContain('Sundays'));
+  });
 });
 
 test.each(MODE_IDS)('shows the stored %s result', async (mode) => {

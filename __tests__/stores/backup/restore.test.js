@@ -1,5 +1,10 @@
 import { ErrorCode } from '../../../functions/shared/errorCodes';
 import {
+  addExtractions,
+  createExtractionSource,
+  getExtractedText,
+} from '../../../utils/results/extractions';
+import {
   createFakeCloud,
   describeScans,
   listTitles,
@@ -24,11 +29,22 @@ async function restore(phone) {
   return phone.stores.backup.getState().restore;
 }
 
-async function renameAndUpload(phone, title) {
-  await phone.stores.scans.updateScan(scanId, () => ({ title }));
+async function updateAndUpload(phone, updater) {
+  await phone.stores.scans.updateScan(scanId, updater);
   // A conflict's copy is uploaded by a second run.
   await waitForUploads();
   await waitForUploads();
+}
+
+function renameAndUpload(phone, title) {
+  return updateAndUpload(phone, () => ({ title }));
+}
+
+function extractTextAndUpload(phone, text) {
+  return updateAndUpload(phone, (scan) => {
+    const { pageKeys } = createExtractionSource(scan, 0, 1);
+    return addExtractions(scan, [{ id: 'text-scan', pageKeys, text }]);
+  });
 }
 
 async function deleteAndUpload(phone) {
@@ -180,6 +196,15 @@ describe('two phones that hold the same scan', () => {
       { title: 'Lease B', files },
       { title: 'Receipt' },
     ]);
+  });
+
+  test('keep the extracted text of each version', async () => {
+    await extractTextAndUpload(firstPhone, 'Text A');
+
+    await extractTextAndUpload(secondPhone, 'Text B');
+
+    const { scans } = (await restoreToNewPhone()).stores.scans.getState();
+    expect(scans.map(getExtractedText).filter(Boolean).sort()).toEqual(['Text A', 'Text B']);
   });
 
   test('keep both versions when they upload the same revision at once', async () => {

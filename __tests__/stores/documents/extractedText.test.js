@@ -198,3 +198,35 @@ describe('merging', () => {
     expect(mergedScans.map((scan) => getScanShareText(scan))).toEqual(['', 'Last']);
   });
 });
+
+describe('persistence', () => {
+  async function startWithExtraction() {
+    const steps = await startWithDocument(1);
+    const textScan = await steps.extractText('First', 0);
+    // Otherwise the Text scan would supply a lost text again.
+    await steps.scans.deleteScans([textScan.id]);
+    return steps;
+  }
+
+  test('the text survives export and import', async () => {
+    const { app, id } = await startWithExtraction();
+    const { uri } = await app.stores.archive.exportLibrary({ fileName: 'library.zip' });
+    const { services, stores } = await startStores();
+
+    await stores.archive.importLibrary(
+      services.files.addCacheFile('library.zip', app.services.files.getBytes(uri)),
+    );
+
+    expect(getScanShareText(stores.scans.getScan(id))).toBe('First');
+  });
+
+  test('the text survives an undone deletion and a restart', async () => {
+    const { app, id, scans } = await startWithExtraction();
+    const { undo } = await scans.deleteScans([id]);
+
+    await undo();
+
+    const { stores } = await restartStores(app);
+    expect(getScanShareText(stores.scans.getScan(id))).toBe('First');
+  });
+});
