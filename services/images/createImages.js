@@ -70,15 +70,19 @@ export function createImages({ files }) {
     return enqueue(async () => {
       const encodeImage = (await isJpegFile(uri)) ? saveToBytes : flattenToBytes;
       return runWithImageContext(uri, async (context, renderImage) => {
-        let image = await renderImage();
-        return convert(async (maxLongSidePx) => {
-          if (Math.max(image.width, image.height) > maxLongSidePx) {
-            context.resize(scaleToLongSide(image, maxLongSidePx));
-            image = await renderImage();
+        let latestImage = await renderImage();
+
+        async function downscale(maxLongSidePx) {
+          if (Math.max(latestImage.width, latestImage.height) > maxLongSidePx) {
+            context.resize(scaleToLongSide(latestImage, maxLongSidePx));
+            latestImage = await renderImage();
           }
+          const image = latestImage;
           const encode = (format, quality) => encodeImage(image, format, quality);
           return { width: image.width, height: image.height, encode };
-        });
+        }
+
+        return convert(downscale);
       });
     }).catch(rethrowAsUnreadable);
   }
