@@ -47,7 +47,7 @@ async function takeScreenshot(page, stateName, variantName) {
 }
 
 /** Screenshots the end of whatever scrolls, and restores the scroll positions. */
-async function takeScrolledScreenshot(page, stateName) {
+async function takeScrolledScreenshot(page, stateName, variantName) {
   const scrollPositions = await page.evaluateHandle(() =>
     [...document.querySelectorAll('div')]
       .filter((element) => getComputedStyle(element).overflowY === 'auto')
@@ -58,7 +58,7 @@ async function takeScrolledScreenshot(page, stateName) {
       element.scrollTop = element.scrollHeight;
     }),
   );
-  const screenshot = await takeScreenshot(page, stateName, 'dark-390-scrolled');
+  const screenshot = await takeScreenshot(page, stateName, variantName);
   await scrollPositions.evaluate((positions) =>
     positions.forEach(({ element, top }) => {
       element.scrollTop = top;
@@ -67,10 +67,24 @@ async function takeScrolledScreenshot(page, stateName) {
   return screenshot;
 }
 
+/** Returns the light screenshot at 200% text, and the dark one scrolled to the end. */
+async function takeSmallPhoneLargeTextScreenshots(page, stateName) {
+  await page.setViewportSize(SMALL_PHONE);
+  await setColorScheme(page, 'light');
+  await waitForStableLayout(page);
+  await setFontScale(page, LARGE_FONT_SCALE);
+  const light = await takeScreenshot(page, stateName, 'light-320-large-text');
+  await setColorScheme(page, 'dark');
+  const dark = await takeScrolledScreenshot(page, stateName, 'dark-320-large-text-scrolled');
+  await setFontScale(page, 1);
+  return { light, dark };
+}
+
 /**
  * Captures the current state into artifacts/screenshots/<stateName>/, and joins the pictures in
- * <stateName>.png. First row: light at 320, 390 and 430 points, then 200% text. Second row: dark at
- * the same widths, then scrolled to the end. Axe violations and small targets fail the test at its end.
+ * <stateName>.png. First row: light at 320, 390 and 430 points, then 200% text at 390 and 320.
+ * Second row: dark at the same three widths, then scrolled to the end at 390, and at 320 with 200%
+ * text. Axe violations and small targets fail the test at its end.
  */
 export async function captureState(page, stateName) {
   const rows = { light: [], dark: [] };
@@ -95,7 +109,11 @@ export async function captureState(page, stateName) {
   rows.light.push(await takeScreenshot(page, stateName, 'light-390-large-text'));
   await setFontScale(page, 1);
   await setColorScheme(page, 'dark');
-  rows.dark.push(await takeScrolledScreenshot(page, stateName));
+  rows.dark.push(await takeScrolledScreenshot(page, stateName, 'dark-390-scrolled'));
+
+  const { light, dark } = await takeSmallPhoneLargeTextScreenshots(page, stateName);
+  rows.light.push(light);
+  rows.dark.push(dark);
   await setColorScheme(page, 'light');
   await page.setViewportSize(initialSize);
 
