@@ -1,14 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 import { SIZES, SPACING } from '../constants/tokens';
-import { AppText } from './AppText';
+import { Title } from './Title';
 
 /** The large title of a tab. `children` are its actions. */
 export function TabHeader({ title, variant = 'tabTitle', children }) {
   return (
     <View style={styles.header}>
-      <AppText role="heading" variant={variant}>
-        {title}
-      </AppText>
+      <Title variant={variant}>{title}</Title>
       <View style={styles.actions}>{children}</View>
     </View>
   );

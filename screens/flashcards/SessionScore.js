@@ -4,6 +4,7 @@ import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
 import { ListRow } from '../../components/ListRow';
 import { ListSection } from '../../components/ListSection';
+import { Title } from '../../components/Title';
 import { SPACING } from '../../constants/tokens';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useDateFormats } from '../../hooks/useDateFormats';
@@ -21,9 +22,9 @@ export function SessionScore({ session, nextDueAt }) {
       <View style={styles.score}>
         <ScoreRing fraction={firstTryCount / cardCount} />
         <View aria-live="polite" style={styles.texts}>
-          <AppText role="heading" variant="title" isCentered>
+          <Title isCentered>
             {t(missedCards.length === 0 ? 'study.perfectTitle' : 'study.finishedTitle')}
-          </AppText>
+          </Title>
           <AppText color="secondaryText" isCentered>
             {scoreText}
           </AppText>

@@ -5,6 +5,7 @@ import { IconTile } from '../../components/IconTile';
 import { ListGroup } from '../../components/ListGroup';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { Title } from '../../components/Title';
 import { SPACING } from '../../constants/tokens';
 
 /** Shows the strings under `legal.<name>`. Each of `sections` is `{ key, icon, tone, values }`. */
@@ -14,9 +15,7 @@ export function LegalDocument({ name, sections }) {
   return (
     <Screen header={<ScreenHeader title={t(`legal.${name}.title`)} />}>
       <View style={styles.introduction}>
-        <AppText role="heading" variant="title">
-          {t(`legal.${name}.headline`)}
-        </AppText>
+        <Title>{t(`legal.${name}.headline`)}</Title>
         <AppText color="secondaryText">{t(`legal.${name}.intro`)}</AppText>
       </View>
       <ListGroup>

@@ -4,6 +4,7 @@ import { ActionTile, ActionTileRow } from '../../components/ActionTile';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { PaletteStrip } from '../../components/color/PaletteStrip';
+import { Title } from '../../components/Title';
 import { SPACING } from '../../constants/tokens';
 import { useShare } from '../../hooks/useShare';
 import { formatPaletteAsCss, formatPaletteAsHex } from '../../utils/color/formatPalette';
@@ -16,9 +17,7 @@ export function PaletteOverview({ palette }) {
     <Card style={styles.card}>
       <PaletteStrip palette={palette} style={styles.strip} />
       <View style={styles.texts}>
-        <AppText role="heading" variant="title">
-          {palette.name}
-        </AppText>
+        <Title>{palette.name}</Title>
         <AppText variant="footnote" color="secondaryText">
           {getPaletteSummary(palette, t)}
         </AppText>

@@ -3,6 +3,7 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { IconTile } from '../../components/IconTile';
 import { Notice } from '../../components/Notice';
+import { Title } from '../../components/Title';
 import { SPACING } from '../../constants/tokens';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useIsCompact } from '../../hooks/useIsCompact';
@@ -16,9 +17,7 @@ export function StepLayout({ icon, title, message, form, submitLabel, alternativ
     <View style={styles.step}>
       <View aria-live="polite" style={styles.heading}>
         {!isCompact && <IconTile icon={icon} size={56} />}
-        <AppText role="heading" variant="title" style={!isCompact && styles.titleBelowIcon}>
-          {title}
-        </AppText>
+        <Title style={!isCompact && styles.titleBelowIcon}>{title}</Title>
         <AppText color="secondaryText">{message}</AppText>
       </View>
       {children}

@@ -2,6 +2,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
+import { Title } from '../../components/Title';
 import { RADII, SPACING } from '../../constants/tokens';
 import { useTheme } from '../../contexts/ThemeContext';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
@@ -26,9 +27,9 @@ export function PremiumHero({ icon, title, message }) {
           <Icon name={icon} size={38} color="onFill" />
         </LinearGradient>
       )}
-      <AppText role="heading" variant="tabTitle" isCentered>
+      <Title variant="tabTitle" isCentered>
         {title}
-      </AppText>
+      </Title>
       <AppText color="secondaryText" isCentered style={!isCompact && styles.message}>
         {message}
       </AppText>

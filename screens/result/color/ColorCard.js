@@ -4,6 +4,7 @@ import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
 import { ListGroup } from '../../../components/ListGroup';
 import { LIST_ROW_STYLE } from '../../../components/ListRow';
+import { Title } from '../../../components/Title';
 import { Touchable } from '../../../components/Touchable';
 import { RADII, SPACING } from '../../../constants/tokens';
 import { useShare } from '../../../hooks/useShare';
@@ -43,9 +44,9 @@ export function ColorCard({ sample }) {
         <AppText variant="section" style={textStyle}>
           {t('color.result.nearestName')}
         </AppText>
-        <AppText role="heading" variant="tabTitle" selectable style={textStyle}>
+        <Title variant="tabTitle" selectable style={textStyle}>
           {getColorName(sample.hex, t)}
-        </AppText>
+        </Title>
       </View>
       {listColorCodes(sample).map(({ notation, code }) => (
         <CodeRow key={notation} notation={notation} code={code} />
