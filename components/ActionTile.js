@@ -10,7 +10,7 @@ import { Touchable } from './Touchable';
 const MIN_EQUAL_TILES_WINDOW_WIDTH = 360;
 
 /** A secondary action: an icon above a short label. `isInBar` makes it compact, for a toolbar. */
-export function ActionTile({ icon, label, isInBar, ...touchableProps }) {
+export function ActionTile({ icon, label, isInBar, style, ...touchableProps }) {
   const { colors } = useTheme();
   const { width, fontScale } = useWindowDimensions();
   const isEqualWidth = width / fontScale >= MIN_EQUAL_TILES_WINDOW_WIDTH;
@@ -28,6 +28,7 @@ export function ActionTile({ icon, label, isInBar, ...touchableProps }) {
         isHalfWidth && styles.halfWidth,
         isLabelOnly && styles.labelOnly,
         { backgroundColor: colors.control },
+        style,
       ]}
       {...touchableProps}
     >
@@ -67,6 +68,6 @@ const styles = StyleSheet.create({
   labelOnly: {
     minHeight: SIZES.touchTarget,
     justifyContent: 'center',
-    paddingHorizontal: SPACING.screen,
+    paddingHorizontal: SPACING.sm,
   },
 });

@@ -11,7 +11,10 @@ import { Icon } from './Icon';
 import { ScanThumbnail } from './ScanThumbnail';
 import { Touchable } from './Touchable';
 
-/** A scan in a list. `leading` stands before the thumbnail and `children` below the subtitle. */
+/**
+ * A scan in a list. `leading` stands before the thumbnail, or replaces it under large type.
+ * `children` stand below the subtitle.
+ */
 export function ScanRow({ scan, timeLabel, leading, children, ...touchableProps }) {
   const { t } = useTranslation();
   const { clock } = useServices();
@@ -34,7 +37,7 @@ export function ScanRow({ scan, timeLabel, leading, children, ...touchableProps 
       {...touchableProps}
     >
       {leading}
-      <ScanThumbnail scan={scan} />
+      {!(leading && isLargeType) && <ScanThumbnail scan={scan} />}
       <View style={styles.texts}>
         <View style={styles.line}>
           <AppText variant="bodyMedium" numberOfLines={lineCount} style={styles.title}>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/IconButton';
 import { TabHeader } from '../../components/TabHeader';
 import { TextButton } from '../../components/TextButton';
+import { useIsLargeType } from '../../hooks/useIsLargeType';
 
 export function BrowsingHeader({ hasScans, onStartSelection }) {
   const { t } = useTranslation();
@@ -27,9 +28,14 @@ export function BrowsingHeader({ hasScans, onStartSelection }) {
 
 export function SelectionHeader({ selectedCount, onSelectAll, onDone }) {
   const { t } = useTranslation();
+  const isLargeType = useIsLargeType();
   return (
     <TabHeader title={t('history.selectedCount', { count: selectedCount })} variant="subtitle">
-      <TextButton label={t('history.selectAll')} onPress={onSelectAll} />
+      {isLargeType ? (
+        <IconButton icon="checkmark-done" label={t('history.selectAll')} onPress={onSelectAll} />
+      ) : (
+        <TextButton label={t('history.selectAll')} onPress={onSelectAll} />
+      )}
       <IconButton icon="close" label={t('common.done')} onPress={onDone} />
     </TabHeader>
   );

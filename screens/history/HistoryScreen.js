@@ -5,6 +5,7 @@ import { Screen } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
 import { SPACING } from '../../constants/tokens';
 import { useStores } from '../../contexts/StoresContext';
+import { useIsLargeType } from '../../hooks/useIsLargeType';
 import { HistoryEmptyState } from './HistoryEmptyState';
 import { HistoryFilters } from './HistoryFilters';
 import { BrowsingHeader, SelectionHeader } from './HistoryHeader';
@@ -22,6 +23,9 @@ export function HistoryScreen() {
   const selection = useSelection();
   const selectedScans =
     selection.selectedIds && [...selection.selectedIds].map(scans.getScan).filter(Boolean);
+  // Under large type, the search and the selection bar together leave no height for the list.
+  const isLargeType = useIsLargeType();
+  const isSearchShown = hasScans && !(isLargeType && selectedScans);
 
   function showAllScans() {
     setQuery('');
@@ -49,7 +53,7 @@ export function HistoryScreen() {
         )
       }
     >
-      {hasScans && (
+      {isSearchShown && (
         <View style={styles.search}>
           <SearchField
             label={t('history.search')}
@@ -59,7 +63,7 @@ export function HistoryScreen() {
           />
         </View>
       )}
-      {hasScans && <HistoryFilters filters={filters} onChange={setFilters} />}
+      {isSearchShown && <HistoryFilters filters={filters} onChange={setFilters} />}
       <HistoryList
         scans={visibleScans}
         words={words}

@@ -5,6 +5,7 @@ import { Card } from '../../components/Card';
 import { RADII, SPACING } from '../../constants/tokens';
 import { useStores } from '../../contexts/StoresContext';
 import { useDeleteScans } from '../../hooks/useDeleteScans';
+import { useIsLargeType } from '../../hooks/useIsLargeType';
 import { useProgressTask } from '../../hooks/useProgressTask';
 import { useToast } from '../../hooks/useToast';
 import { getPdfFile } from '../../utils/document/documentRecord';
@@ -18,6 +19,7 @@ export function SelectionActions({ selectedScans, onDone }) {
   const deleteScans = useDeleteScans();
   const shareScans = useShareScans();
   const runTask = useProgressTask();
+  const tileStyle = useIsLargeType() && styles.twoPerRow;
 
   const scanIds = selectedScans.map((scan) => scan.id);
   const isEmpty = scanIds.length === 0;
@@ -62,6 +64,7 @@ export function SelectionActions({ selectedScans, onDone }) {
       <ActionTileRow>
         <ActionTile
           isInBar
+          style={tileStyle}
           icon={areAllFavorites ? 'star' : 'star-outline'}
           label={areAllFavorites ? t('history.unfavorite') : t('common.favorite')}
           disabled={isEmpty}
@@ -69,6 +72,7 @@ export function SelectionActions({ selectedScans, onDone }) {
         />
         <ActionTile
           isInBar
+          style={tileStyle}
           icon="share-outline"
           label={t('common.share')}
           disabled={isEmpty}
@@ -76,6 +80,7 @@ export function SelectionActions({ selectedScans, onDone }) {
         />
         <ActionTile
           isInBar
+          style={tileStyle}
           icon="documents-outline"
           label={t('history.merge')}
           disabled={isEmpty}
@@ -83,6 +88,7 @@ export function SelectionActions({ selectedScans, onDone }) {
         />
         <ActionTile
           isInBar
+          style={tileStyle}
           icon="trash-outline"
           label={t('common.delete')}
           disabled={isEmpty}
@@ -95,4 +101,5 @@ export function SelectionActions({ selectedScans, onDone }) {
 
 const styles = StyleSheet.create({
   bar: { padding: SPACING.sm, borderRadius: RADII.group },
+  twoPerRow: { minWidth: '35%' },
 });
