@@ -1,10 +1,15 @@
 import { useTranslation } from 'react-i18next';
+import { useIsLargeType } from '../hooks/useIsLargeType';
 import { getEditablePages } from '../utils/document/documentRecord';
 import { Notice } from './Notice';
 
-/** Offers to resume `draft`. With `onDismiss`, the offer can be declined. */
+/**
+ * Offers to resume `draft`. With `onDismiss`, the offer can be declined. Large type omits the
+ * draft's details, which would push the actions out of view.
+ */
 export function UnfinishedDocumentNotice({ draft, onResume, onDismiss }) {
   const { t } = useTranslation();
+  const isLargeType = useIsLargeType();
   const actions = [{ label: t('document.resume.confirm'), onPress: onResume }];
   if (onDismiss) {
     actions.push({ label: t('document.resume.dismiss'), onPress: onDismiss });
@@ -15,10 +20,14 @@ export function UnfinishedDocumentNotice({ draft, onResume, onDismiss }) {
       tone="accent"
       icon="document-text-outline"
       title={t('document.resume.title')}
-      message={t('document.resume.message', {
-        title: draft.title,
-        count: getEditablePages(draft).length,
-      })}
+      message={
+        isLargeType
+          ? undefined
+          : t('document.resume.message', {
+              title: draft.title,
+              count: getEditablePages(draft).length,
+            })
+      }
       actions={actions}
     />
   );

@@ -4,6 +4,7 @@ import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
 import { RADII, SIZES, SPACING } from '../../constants/tokens';
 import { useTheme } from '../../contexts/ThemeContext';
+import { useIsLargeType } from '../../hooks/useIsLargeType';
 
 function useSurfaceStyle(isActive) {
   const { colors } = useTheme();
@@ -12,33 +13,39 @@ function useSurfaceStyle(isActive) {
     : { backgroundColor: colors.cameraControl, borderColor: colors.cameraHairline };
 }
 
-/** A translucent control over the camera. `label` is spoken; `text`, if given, is shown. */
+/**
+ * A translucent control over the camera. `label` is spoken; `text`, if given, is shown.
+ * `largeTypeContent` is a shorter `{ icon, text }` that fits beside the shutter under large type.
+ */
 export function CameraButton({
   icon,
   label,
   text,
+  largeTypeContent,
   isActive,
   size = SIZES.button,
   style,
   ...touchableProps
 }) {
   const surface = useSurfaceStyle(isActive);
+  const isLargeType = useIsLargeType();
+  const content = isLargeType && largeTypeContent ? largeTypeContent : { icon, text };
   return (
     <Touchable
       aria-label={label}
       style={[
         styles.pill,
         { minWidth: size, minHeight: size },
-        text && styles.withText,
+        content.text && styles.withText,
         surface,
         style,
       ]}
       {...touchableProps}
     >
-      {icon && <Icon name={icon} size={22} color="onFill" />}
-      {Boolean(text) && (
+      {content.icon && <Icon name={content.icon} size={22} color="onFill" />}
+      {Boolean(content.text) && (
         <AppText variant="section" color="onFill" numberOfLines={1}>
-          {text}
+          {content.text}
         </AppText>
       )}
     </Touchable>

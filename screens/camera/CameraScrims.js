@@ -2,19 +2,15 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../../contexts/ThemeContext';
-import { useIsLargeType } from '../../hooks/useIsLargeType';
 
 const TOP_FADE_HEIGHT = 48;
 /** The shutter row, the mode switcher and a fade above them. */
 const BOTTOM_HEIGHT = 230;
-/** Large type adds a row of controls below the mode switcher. */
-const LARGE_TYPE_BOTTOM_HEIGHT = 330;
 
 /** Darkens the preview behind the status bar and the mode names, which are white. */
 export function CameraScrims() {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const bottomHeight = useIsLargeType() ? LARGE_TYPE_BOTTOM_HEIGHT : BOTTOM_HEIGHT;
   return (
     <>
       <LinearGradient
@@ -24,7 +20,7 @@ export function CameraScrims() {
       <LinearGradient
         colors={[colors.cameraScrimClear, colors.cameraShade, colors.cameraScrim]}
         locations={[0, 0.35, 1]}
-        style={[styles.scrim, { bottom: 0, height: insets.bottom + bottomHeight }]}
+        style={[styles.scrim, { bottom: 0, height: insets.bottom + BOTTOM_HEIGHT }]}
       />
     </>
   );

@@ -7,7 +7,6 @@ import { ScreenToast } from '../../components/overlays/ScreenToast';
 import { Spinner } from '../../components/Spinner';
 import { SPACING } from '../../constants/tokens';
 import { useHasModal } from '../../hooks/useHasModal';
-import { useIsLargeType } from '../../hooks/useIsLargeType';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useToast } from '../../hooks/useToast';
 import { CameraButton } from './CameraButton';
@@ -31,8 +30,8 @@ import { useCaptureActions } from './useCaptureActions';
  * - `onBusyChange(isBusy)` brackets a capture or an import, the open picker included.
  * - `confirmLeave()` is asked before closing and before a mode change.
  * - `backdrop` covers the whole preview, `guide` the area between the bars; `children` stand above
- *   the hint, `hintLeading` before it, `trailing` beside the shutter (above it under large type),
- *   and `fallbackActions` in the states without a camera.
+ *   the hint, `hintLeading` before it, `trailing` beside the shutter, and `fallbackActions` in the
+ *   states without a camera.
  */
 export function CaptureControls({
   hint,
@@ -60,7 +59,6 @@ export function CaptureControls({
   const router = useRouter();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
-  const isLargeType = useIsLargeType();
   const { isBusy, pressShutter, importImages } = useCaptureActions({
     onPhoto,
     onShutter,
@@ -109,7 +107,6 @@ export function CaptureControls({
         {children}
         {Boolean(hint) && <CameraHint text={hint} leading={hintLeading} />}
         {!isModeLocked && <ModeSwitcher mode={mode} onSelect={selectMode} />}
-        {isLargeType && trailing}
         <View style={styles.actions}>
           <View style={styles.side}>
             <CameraButton
@@ -128,7 +125,7 @@ export function CaptureControls({
             />
           )}
           {!hasShutter && isSpinnerShown && <Spinner color="onFill" size="large" />}
-          <View style={styles.side}>{!isLargeType && trailing}</View>
+          <View style={hasShutter ? styles.side : styles.wideSide}>{trailing}</View>
         </View>
       </View>
     </View>
@@ -150,5 +147,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
   },
-  side: { width: '38%', alignItems: 'center' },
+  side: { width: '38%', flexShrink: 1, alignItems: 'center' },
+  wideSide: { minWidth: '38%', alignItems: 'center', paddingHorizontal: SPACING.screen },
 });

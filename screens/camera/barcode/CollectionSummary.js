@@ -15,7 +15,10 @@ function selectLaterScan(first, second) {
   return second.collection.lastScannedAt > first.collection.lastScannedAt ? second : first;
 }
 
-/** The last counted code and the totals. `collectedScans` is not empty. */
+/**
+ * The last counted code and the totals. `collectedScans` is not empty. Large type omits the totals,
+ * which would cover the reticle.
+ */
 export function CollectionSummary({ collectedScans, summary }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
@@ -36,9 +39,9 @@ export function CollectionSummary({ collectedScans, summary }) {
         <AppText variant="bodyMedium" color="onFill" numberOfLines={1}>
           {scan.title}
         </AppText>
-        <AppText variant="footnote">{summary}</AppText>
+        {!isLargeType && <AppText variant="footnote">{summary}</AppText>}
       </View>
-      <AppText variant="subtitle" color="onFill">
+      <AppText variant={isLargeType ? 'button' : 'subtitle'} color="onFill">
         {countText}
       </AppText>
       <Icon name="chevron-forward" size={18} color="onFill" />

@@ -1,8 +1,10 @@
 import { useRouter } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
+import { SPACING } from '../../../constants/tokens';
+import { useIsLargeType } from '../../../hooks/useIsLargeType';
 import { CameraButton } from '../CameraButton';
 import { CaptureControls } from '../CaptureControls';
 import { Crosshair } from './Crosshair';
@@ -14,6 +16,7 @@ const CROSSHAIR_SIZE = 72;
 export function LiveColorCapture({ isModeLocked, onImport, onSave }) {
   const { t } = useTranslation();
   const router = useRouter();
+  const isLargeType = useIsLargeType();
   const [isBusy, setIsBusy] = useState(false);
   const { status, sample, toggleFreeze, readSample } = useLiveColor({ isPaused: isBusy });
   const isFrozen = status === 'frozen';
@@ -35,9 +38,13 @@ export function LiveColorCapture({ isModeLocked, onImport, onSave }) {
     </Pressable>
   );
 
+  // Under large type the readout stands at the top, since it would otherwise cover the crosshair.
+  const readout = <LiveReadout status={status} sample={sample} onPress={toggleFreeze} />;
+
   return (
     <CaptureControls
       backdrop={backdrop}
+      guide={isLargeType && <View style={styles.topReadout}>{readout}</View>}
       shutterLabel={t('color.capture.save')}
       shutterIcon={isFrozen ? 'checkmark' : undefined}
       onShutter={async () => onSave(sample ?? (await readSample()))}
@@ -47,11 +54,12 @@ export function LiveColorCapture({ isModeLocked, onImport, onSave }) {
       trailing={<CameraButton icon="albums-outline" {...palettesButtonProps} />}
       fallbackActions={<Button variant="plain" {...palettesButtonProps} />}
     >
-      <LiveReadout status={status} sample={sample} onPress={toggleFreeze} />
+      {!isLargeType && readout}
     </CaptureControls>
   );
 }
 
 const styles = StyleSheet.create({
   preview: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
+  topReadout: { alignItems: 'center', paddingTop: SPACING.sm, pointerEvents: 'box-none' },
 });

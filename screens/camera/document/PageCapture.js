@@ -7,6 +7,7 @@ import { useConfirmLeaveDocument } from '../../../components/useConfirmLeaveDocu
 import { SPACING } from '../../../constants/tokens';
 import { MAX_DOCUMENT_PAGE_COUNT } from '../../../functions/shared/limits';
 import { useGoBack } from '../../../hooks/useGoBack';
+import { useIsLargeType } from '../../../hooks/useIsLargeType';
 import { getEditablePages } from '../../../utils/document/documentRecord';
 import { CameraButton } from '../CameraButton';
 import { CaptureControls } from '../CaptureControls';
@@ -26,6 +27,7 @@ export function PageCapture({ editedScanId, draftId }) {
   const { scan, progress, addPages, resumeDraft, cancelImport } = usePageCapture(
     editedScanId ?? draftId,
   );
+  const isLargeType = useIsLargeType();
   const [isBusy, setIsBusy] = useState(false);
   const pages = getEditablePages(scan);
   const isFull = pages.length >= MAX_DOCUMENT_PAGE_COUNT;
@@ -41,12 +43,21 @@ export function PageCapture({ editedScanId, draftId }) {
     if (!scan) {
       return t('document.captureHint');
     }
+    // Under large type the button is an icon, so the hint cannot name it.
+    if (isLargeType) {
+      return t('document.anotherPageHint');
+    }
     return isFromCrop ? t('document.addPageHint') : t('document.nextPageHint');
   }
 
   function getAction() {
     if (progress) {
-      return { text: t('common.cancel'), label: t('common.cancel'), onPress: cancelImport };
+      return {
+        text: t('common.cancel'),
+        largeTypeContent: { icon: 'close' },
+        label: t('common.cancel'),
+        onPress: cancelImport,
+      };
     }
     if (!scan) {
       return null;
@@ -59,6 +70,10 @@ export function PageCapture({ editedScanId, draftId }) {
       isActive: true,
       disabled: isBusy,
       text: t('document.shortPageCount', counts),
+      largeTypeContent: {
+        icon: isFromCrop ? 'checkmark' : 'arrow-forward',
+        text: String(pages.length),
+      },
       label: t('document.withPageCount', counts),
       onPress: isFromCrop ? goBack : () => router.replace(`/crop/${scan.id}`),
     };
@@ -75,7 +90,7 @@ export function PageCapture({ editedScanId, draftId }) {
   return (
     <CaptureControls
       hint={getHint()}
-      hintLeading={scan && <LastPageThumbnail pages={pages} />}
+      hintLeading={scan && !isLargeType && <LastPageThumbnail pages={pages} />}
       onPhoto={addPages}
       onImport={addPages}
       onBusyChange={setIsBusy}

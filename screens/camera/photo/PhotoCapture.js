@@ -28,6 +28,7 @@ export function PhotoCapture(controlProps) {
       disabled={isBusy}
       label={t('camera.analyzePages', { count: pageCount })}
       text={t('camera.next', { pageCount })}
+      largeTypeContent={{ icon: 'arrow-forward', text: String(pageCount) }}
       onPress={analyzePages}
     />
   );
