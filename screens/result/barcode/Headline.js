@@ -1,9 +1,10 @@
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../../components/AppText';
+import { useIsLargeType } from '../../../hooks/useIsLargeType';
 import { revealUnprintable } from '../../../utils/text/unprintableCharacters';
 
 const MAX_LINE_COUNT = 6;
-/** A value of at most this length fits MAX_LINE_COUNT lines on a small phone. */
+/** A value of at most this length is shown whole, and a longer one on MAX_LINE_COUNT lines. */
 const MAX_COMPLETE_CHARACTERS = 80;
 const BEFORE_HOST_PATTERN = /^https?:\/\/(?:[^/@]*@)?/;
 
@@ -14,10 +15,10 @@ export function isRawValueInHeadline(rawValue, { payload, title }) {
 }
 
 /** Emphasizes the host, so that text before or after it cannot pass for it. */
-function LinkHeadline({ url, hostname }) {
+function LinkHeadline({ url, hostname, numberOfLines }) {
   const [prefix] = BEFORE_HOST_PATTERN.exec(url);
   return (
-    <AppText variant="mono" color="secondaryText" numberOfLines={MAX_LINE_COUNT} selectable>
+    <AppText variant="mono" color="secondaryText" numberOfLines={numberOfLines} selectable>
       {prefix}
       <AppText variant="mono" style={styles.host}>
         {hostname}
@@ -29,18 +30,24 @@ function LinkHeadline({ url, hostname }) {
 
 export function Headline({ rawValue, description }) {
   const { kind, payload, title } = description;
+  const isLargeType = useIsLargeType();
+  const numberOfLines = rawValue.length > MAX_COMPLETE_CHARACTERS ? MAX_LINE_COUNT : undefined;
+
   if (kind === 'url') {
-    return <LinkHeadline url={payload.url} hostname={payload.hostname} />;
+    return (
+      <LinkHeadline url={payload.url} hostname={payload.hostname} numberOfLines={numberOfLines} />
+    );
   }
   if (kind === 'plain') {
     return (
-      <AppText variant="mono" numberOfLines={MAX_LINE_COUNT} selectable>
+      <AppText variant="mono" numberOfLines={numberOfLines} selectable>
         {revealUnprintable(rawValue)}
       </AppText>
     );
   }
+  // Under large type, `header` keeps a 13-digit product number on one line at 390 points.
   return (
-    <AppText role="heading" variant="title" selectable>
+    <AppText role="heading" variant={isLargeType ? 'header' : 'title'} selectable>
       {title}
     </AppText>
   );
