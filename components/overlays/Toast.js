@@ -5,12 +5,14 @@ import { DURATIONS_MS, RADII, SIZES, SPACING } from '../../constants/tokens';
 import { useOverlayStore } from '../../contexts/OverlayContext';
 import { useTheme } from '../../contexts/ThemeContext';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useIsLargeType } from '../../hooks/useIsLargeType';
 import { AppText } from '../AppText';
 import { TextButton } from '../TextButton';
 
 /** The current toast, if there is one. `position` is its `top` or `bottom` within the parent. */
 export function Toast({ position }) {
   const { colors } = useTheme();
+  const isLargeType = useIsLargeType();
   const overlayStore = useOverlayStore();
   const toast = useStore(overlayStore, (state) => state.toast);
   useAnnouncement(toast?.message);
@@ -33,6 +35,7 @@ export function Toast({ position }) {
       entering={FadeIn.duration(DURATIONS_MS.normal)}
       style={[
         styles.toast,
+        isLargeType && styles.wrapping,
         position,
         { backgroundColor: colors.toast },
         !onAction && styles.passive,
@@ -54,10 +57,12 @@ const styles = StyleSheet.create({
     minHeight: SIZES.button,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.sm,
+    columnGap: SPACING.sm,
     paddingHorizontal: SPACING.screen,
     borderRadius: RADII.button,
   },
+  // The action moves below a message that needs the whole width.
+  wrapping: { flexWrap: 'wrap', justifyContent: 'flex-end' },
   passive: { pointerEvents: 'none' },
-  message: { flex: 1, paddingVertical: SPACING.md },
+  message: { flexGrow: 1, flexShrink: 1, paddingVertical: SPACING.md },
 });

@@ -66,7 +66,10 @@ export function UpgradeScreen() {
     </PurchaseFooter>
   );
 
-  // Under large type a fixed footer would cover the plans, so it scrolls with them.
+  const notice = !isPremium && <PurchaseNotice isStoreUnreachable={productQuery.isError} />;
+
+  // Under large type a fixed footer would cover the plans, so it scrolls with them. The notice
+  // then stands directly above it, to be in view after a press.
   return (
     <Screen
       header={<ScreenHeader backStyle="close" />}
@@ -74,8 +77,9 @@ export function UpgradeScreen() {
       contentStyle={!isLargeType && styles.content}
     >
       <PremiumHero {...heroProps} />
-      {!isPremium && <PurchaseNotice isStoreUnreachable={productQuery.isError} />}
+      {!isLargeType && notice}
       <PlanTable />
+      {isLargeType && notice}
       {isLargeType && footer}
     </Screen>
   );

@@ -8,6 +8,7 @@ import { ListSection } from '../../components/ListSection';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { useStores } from '../../contexts/StoresContext';
+import { useIsLargeType } from '../../hooks/useIsLargeType';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useOpenAnalysis } from '../../hooks/useOpenAnalysis';
 import { useConfirmDiscardVin } from './useConfirmDiscardVin';
@@ -19,6 +20,7 @@ import { VinPreview } from './VinPreview';
 export function VinScreen() {
   const { t } = useTranslation();
   const router = useRouter();
+  const isLargeType = useIsLargeType();
   const { scans } = useStores();
   const openAnalysis = useOpenAnalysis();
   const scannedVin = String(useLocalSearchParams().vin ?? '');
@@ -41,9 +43,11 @@ export function VinScreen() {
     openAnalysis(scan.id);
   }
 
+  // Under large type the note scrolls, so that the keyboard and the footer leave room for the field.
+  const costNote = <Footnote text={t('vehicle.vin.cost')} isCentered />;
   const footer = (
     <>
-      <Footnote text={t('vehicle.vin.cost')} isCentered />
+      {!isLargeType && costNote}
       <Button
         label={t('vehicle.vin.decode')}
         disabled={!validVin}
@@ -59,6 +63,7 @@ export function VinScreen() {
       footer={footer}
     >
       <VinField vinInput={vinInput} autoFocus={scannedVin === ''} onScan={openCamera} />
+      {isLargeType && costNote}
       {validVin ? (
         <VinPreview validVin={validVin} />
       ) : (
