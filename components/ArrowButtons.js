@@ -13,7 +13,8 @@ const DIRECTIONS = [
 
 /**
  * The button equivalent of a drag. `onMove({ x, y })` gets a unit vector, `getLabel(name)` one of
- * 'left', 'up', 'down' and 'right'. `children` stand before the arrows, or above them under large type.
+ * 'left', 'up', 'down' and 'right'. `children` stand before the arrows, or above them under
+ * large type.
  */
 export function ArrowButtons({ getLabel, onMove, children }) {
   const { colors } = useTheme();

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { SIZES, SPACING } from '../constants/tokens';
+import { useIsLargeType } from '../hooks/useIsLargeType';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { IconTile } from './IconTile';
@@ -7,11 +8,15 @@ import { Touchable } from './Touchable';
 
 const ICON_TILE_SIZE = 32;
 
-/** A row of a ListGroup. With `onPress` it is a button and ends in `trailingIcon`, unless null. */
+/**
+ * A row of a ListGroup. With `onPress` it is a button and ends in `trailingIcon`, unless null.
+ * `value` and `badge` wrap below a title that needs their width. Large type omits `icon`.
+ */
 export function ListRow({
   title,
   subtitle,
   value,
+  badge,
   icon,
   leading,
   trailing,
@@ -20,9 +25,10 @@ export function ListRow({
   onPress,
   ...containerProps
 }) {
+  const isLargeType = useIsLargeType();
   const content = (
     <>
-      {icon && (
+      {icon && !isLargeType && (
         <IconTile icon={icon} size={ICON_TILE_SIZE} tone={isDestructive ? 'error' : 'neutral'} />
       )}
       {leading}
@@ -42,6 +48,7 @@ export function ListRow({
             {value}
           </AppText>
         )}
+        {badge}
       </View>
       {trailing}
       {onPress && trailingIcon && <Icon name={trailingIcon} size={18} color="secondaryText" />}

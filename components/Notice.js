@@ -59,5 +59,5 @@ const styles = StyleSheet.create({
     columnGap: SPACING.card,
     marginBottom: -SPACING.md,
   },
-  action: { alignItems: 'flex-start', paddingHorizontal: 0 },
+  action: { maxWidth: '100%', alignItems: 'flex-start', paddingHorizontal: 0 },
 });

@@ -24,7 +24,7 @@ export function BackupRow() {
   const status = useBackupStatus();
   const badge = BADGES_BY_STATUS[status];
   const statusProps = badge
-    ? { trailing: <Badge tone={badge.tone} label={t(badge.labelKey)} />, trailingIcon: null }
+    ? { badge: <Badge tone={badge.tone} label={t(badge.labelKey)} />, trailingIcon: null }
     : { value: t(VALUE_KEYS_BY_STATUS[status] ?? 'account.backupOn') };
 
   return (

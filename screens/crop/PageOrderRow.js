@@ -6,6 +6,7 @@ import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { RADII, SPACING } from '../../constants/tokens';
 import { useTheme } from '../../contexts/ThemeContext';
+import { useIsLargeType } from '../../hooks/useIsLargeType';
 import { PageThumbnail } from './PageThumbnail';
 
 const DRAG_DELAY_MS = 200;
@@ -13,6 +14,7 @@ const DRAG_DELAY_MS = 200;
 export function PageOrderRow({ page, index, pageCount, onMove }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const isLargeType = useIsLargeType();
   const startDrag = useReorderableDrag();
   const isDragged = useIsActive();
   const pageNumber = index + 1;
@@ -32,13 +34,15 @@ export function PageOrderRow({ page, index, pageCount, onMove }) {
         onLongPress={startDrag}
         style={styles.dragArea}
       >
-        <Icon name="reorder-two-outline" size={24} color="secondaryText" />
+        {!isLargeType && <Icon name="reorder-two-outline" size={24} color="secondaryText" />}
         <PageThumbnail page={page} />
         <View style={styles.texts}>
           <AppText variant="bodyMedium">{t('document.pageNumber', { pageNumber })}</AppText>
-          <AppText variant="caption" color="secondaryText">
-            {t(`document.filters.${page.filter}`)}
-          </AppText>
+          {!isLargeType && (
+            <AppText variant="caption" color="secondaryText">
+              {t(`document.filters.${page.filter}`)}
+            </AppText>
+          )}
         </View>
       </Pressable>
       <IconButton

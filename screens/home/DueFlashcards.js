@@ -39,7 +39,7 @@ export function DueFlashcards() {
             key={scan.id}
             leading={<IconTile icon="albums-outline" tone="violet" />}
             title={scan.title}
-            trailing={<Badge tone="accent" label={t('study.dueCount', { count: dueCount })} />}
+            badge={<Badge tone="accent" label={t('study.dueCount', { count: dueCount })} />}
             onPress={() => router.navigate(`/flashcards/${scan.id}`)}
           />
         ))}

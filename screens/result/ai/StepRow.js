@@ -2,12 +2,20 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { RADII, SPACING } from '../../../constants/tokens';
 import { useTheme } from '../../../contexts/ThemeContext';
+import { useIsLargeType } from '../../../hooks/useIsLargeType';
 import { TextRow } from './TextRow';
 
 export function StepRow({ stepNumber, text, children }) {
   const { colors } = useTheme();
+  const isLargeType = useIsLargeType();
   const marker = (
-    <View style={[styles.marker, { backgroundColor: colors.accentTint }]}>
+    <View
+      style={[
+        styles.marker,
+        isLargeType && styles.largeMarker,
+        { backgroundColor: colors.accentTint },
+      ]}
+    >
       <AppText variant="section" color="accentText">
         {stepNumber}
       </AppText>
@@ -30,4 +38,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.xs,
     borderRadius: RADII.pill,
   },
+  largeMarker: { minWidth: 36, minHeight: 36 },
 });

@@ -7,6 +7,7 @@ import { Card } from '../../../components/Card';
 import { Swatch } from '../../../components/color/Swatch';
 import { Section } from '../../../components/Section';
 import { RADII, SPACING } from '../../../constants/tokens';
+import { useIsLargeType } from '../../../hooks/useIsLargeType';
 import { BLACK, getContrast, WHITE } from '../../../utils/color/contrast';
 
 const LEVEL_TONES = { aaa: 'success', aa: 'success', largeText: 'warning', fail: 'error' };
@@ -14,8 +15,9 @@ const LEVEL_TONES = { aaa: 'success', aa: 'success', largeText: 'warning', fail:
 function ContrastCard({ hex, backgroundHex, label }) {
   const { t } = useTranslation();
   const { ratio, level } = getContrast(hex, backgroundHex);
+  const isLargeType = useIsLargeType();
   return (
-    <Card accessible style={styles.card}>
+    <Card accessible style={[styles.card, !isLargeType && styles.equalWidth]}>
       <Swatch hex={backgroundHex}>
         <Ionicons aria-hidden name="text" size={28} color={hex} />
       </Swatch>
@@ -34,9 +36,10 @@ function ContrastCard({ hex, backgroundHex, label }) {
 
 export function ContrastSection({ hex }) {
   const { t } = useTranslation();
+  const isLargeType = useIsLargeType();
   return (
     <Section title={t('color.contrast.title')}>
-      <View style={styles.cards}>
+      <View style={[styles.cards, !isLargeType && styles.row]}>
         <ContrastCard hex={hex} backgroundHex={WHITE} label={t('color.contrast.white')} />
         <ContrastCard hex={hex} backgroundHex={BLACK} label={t('color.contrast.black')} />
       </View>
@@ -45,6 +48,8 @@ export function ContrastSection({ hex }) {
 }
 
 const styles = StyleSheet.create({
-  cards: { flexDirection: 'row', gap: SPACING.sm },
-  card: { flex: 1, gap: SPACING.sm, padding: SPACING.md, borderRadius: RADII.group },
+  cards: { gap: SPACING.sm },
+  row: { flexDirection: 'row' },
+  equalWidth: { flex: 1 },
+  card: { gap: SPACING.sm, padding: SPACING.md, borderRadius: RADII.group },
 });
