@@ -14,6 +14,10 @@ const RESULT_VALUES = {
     'TEL:+1 202 555 0150\nEMAIL:maximiliane.osterbrook@seeblick.example.com',
     'ADR:;;14 Quay Street;Cork;;T12;Ireland\nURL:seeblick.example.com\nEND:VCARD',
   ].join('\n'),
+  'contact-undecodable': [
+    'BEGIN:VCARD\nVERSION:2.1\nFN;CHARSET=SHIFT_JIS;ENCODING=QUOTED-PRINTABLE:=8ER=93c',
+    'ORG:Hotel Seeblick\nTEL:+1 202 555 0150\nEND:VCARD',
+  ].join('\n'),
   event: [
     'BEGIN:VEVENT\nSUMMARY:Repair café\nLOCATION:Town library\nDESCRIPTION:Bring one broken thing.',
     'DTSTART:20270306T100000Z\nDTEND:20270306T130000Z\nEND:VEVENT',

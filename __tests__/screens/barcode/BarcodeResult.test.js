@@ -1,6 +1,7 @@
 import { setStringAsync } from 'expo-clipboard';
 import { screen } from 'expo-router/testing-library';
 import { URL as PhoneUrl } from 'expo/src/winter/url';
+import barcode from '../../../locales/en/barcode.json';
 import links from '../../../locales/en/links.json';
 import { seedBarcodeScan } from '../../support/barcodes';
 import { createFakeServices } from '../../support/createFakeServices';
@@ -18,7 +19,6 @@ async function openResult(rawValue, format) {
   return services;
 }
 
-/** A dialog's button comes after the screen's button of the same name. */
 beforeAll(() => {
   global.URL = PhoneUrl;
 });
@@ -154,4 +154,12 @@ test('says that Show redraws a Data Matrix as a QR code', async () => {
   await pressButton('Show');
 
   expect(screen.getByText(/Data Matrix is shown as a QR code/)).toBeOnTheScreen();
+});
+
+test('says that a contact has a field in a charset that it cannot decode', async () => {
+  const nameLine = 'FN;CHARSET=SHIFT_JIS;ENCODING=QUOTED-PRINTABLE:=8ER=93c';
+
+  await openResult(`BEGIN:VCARD\nVERSION:2.1\n${nameLine}\nTEL:+12025550150\nEND:VCARD`);
+
+  expect(screen.getByText(barcode.undecodableField)).toBeOnTheScreen();
 });

@@ -7,6 +7,7 @@ import { Badge, BadgeRow } from '../../../components/Badge';
 import { Card } from '../../../components/Card';
 import { ListGroup } from '../../../components/ListGroup';
 import { ListRow } from '../../../components/ListRow';
+import { Notice } from '../../../components/Notice';
 import { Section } from '../../../components/Section';
 import { RADII, SPACING } from '../../../constants/tokens';
 import { useDateFormats } from '../../../hooks/useDateFormats';
@@ -57,6 +58,9 @@ export function BarcodeResult({ scan }) {
             onPress={() => router.dismissTo('/collected-codes')}
           />
         </ListGroup>
+      )}
+      {description.payload.hasUndecodableField && (
+        <Notice message={t('barcode.undecodableField')} />
       )}
       <PayloadFields
         payload={description.payload}
